@@ -1,0 +1,2 @@
+export const bookingRefusals = {} as const;
+export const bookingsAtHome = {};

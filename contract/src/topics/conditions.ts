@@ -1,0 +1,2 @@
+export const conditionRefusals = {} as const;
+export const conditionsAtHome = {};

@@ -1,0 +1,2 @@
+export const consultationRefusals = {} as const;
+export const consultationsAtHome = {};

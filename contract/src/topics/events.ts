@@ -1,0 +1,2 @@
+export const eventRefusals = {} as const;
+export const eventsAtHome = {};

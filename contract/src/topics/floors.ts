@@ -1,0 +1,1 @@
+export const floorRefusals = {} as const;

@@ -1,0 +1,16 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ColourName } from "../../theme/palette";
+import { useColours } from "../../theme/useColours";
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  colour?: ColourName;
+}
+
+/** Always decoration: the control or text beside it carries the name. */
+export function Icon({ name, size = 24, colour = "ink" }: Props) {
+  return <MaterialIcons aria-hidden name={name} size={size} color={useColours()[colour]} />;
+}

@@ -1,0 +1,3 @@
+import { useAppSelector } from "../store/hooks";
+
+export const useOffline = (): boolean => useAppSelector((state) => state.connection.offline);

@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { View } from "react-native";
+import { Toggle } from "../components/buttons/Toggle";
+import { Icon, type IconName } from "../components/icons/Icon";
+import { Badge } from "../components/status/Badge";
+import { AppText } from "../components/text/AppText";
+import type { TabParams } from "./navigation";
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Home: "home",
+  Search: "search",
+  MyLoans: "auto-stories",
+  More: "apps",
+  Staff: "badge",
+};
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View className="border-t border-card bg-page" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-2xl flex-row self-center">
+        {state.routes.map(({ key, name }, index) => {
+          const { title, tabBarBadge, tabBarAccessibilityLabel } = descriptors[key]?.options ?? {};
+          const on = index === state.index;
+          const open = () => {
+            navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+            if (!on) navigation.navigate(name);
+          };
+          return (
+            <Toggle
+              key={key}
+              role="tab"
+              on={on}
+              aria-label={tabBarAccessibilityLabel ?? title}
+              onPress={open}
+              className="min-h-14 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
+            >
+              <View className={`rounded-full px-4 py-0.5 ${on ? "bg-accent" : ""}`}>
+                <Icon
+                  name={ICONS[name as keyof TabParams]}
+                  colour={on ? "on-accent" : "ink-muted"}
+                />
+                <Badge
+                  count={Number(tabBarBadge ?? 0)}
+                  className="absolute -right-1 -top-1.5 border border-page"
+                />
+              </View>
+              <AppText
+                variant="small"
+                bold={on}
+                tone={on ? "ink" : "muted"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={{ fontSize: 12 }}
+              >
+                {title}
+              </AppText>
+            </Toggle>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../screenTable";
+
+export type FloorParams = {
+  FloorPlan: { pinId?: string } | undefined;
+};
+
+export const floorScreens: ScreenTable<FloorParams> = {};

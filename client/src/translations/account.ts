@@ -1,0 +1,9 @@
+export const en = {
+  signOut: "Sign out",
+  refusals: {},
+};
+
+export const de: typeof en = {
+  signOut: "Abmelden",
+  refusals: {},
+};

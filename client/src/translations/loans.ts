@@ -1,0 +1,7 @@
+export const en = {
+  refusals: {},
+};
+
+export const de: typeof en = {
+  refusals: {},
+};

@@ -1,0 +1,38 @@
+import * as account from "./account";
+import * as bookings from "./bookings";
+import * as common from "./common";
+import * as conditions from "./conditions";
+import * as consultations from "./consultations";
+import * as demo from "./demo";
+import * as desk from "./desk";
+import * as events from "./events";
+import * as fields from "./fields";
+import * as floors from "./floors";
+import * as home from "./home";
+import * as links from "./links";
+import * as loans from "./loans";
+import * as messages from "./messages";
+import * as printing from "./printing";
+import * as requests from "./requests";
+import * as search from "./search";
+
+/** Each topic's texts stand under its name: `t("loans.renew")`. */
+export const TOPICS = {
+  common,
+  fields,
+  account,
+  home,
+  search,
+  loans,
+  demo,
+  desk,
+  bookings,
+  consultations,
+  events,
+  requests,
+  printing,
+  links,
+  messages,
+  conditions,
+  floors,
+};

@@ -12,6 +12,8 @@ import * as home from "./home";
 import * as links from "./links";
 import * as loans from "./loans";
 import * as messages from "./messages";
+import * as more from "./more";
+import * as notices from "./notices";
 import * as printing from "./printing";
 import * as requests from "./requests";
 import * as search from "./search";
@@ -21,6 +23,8 @@ export const TOPICS = {
   common,
   fields,
   account,
+  more,
+  notices,
   home,
   search,
   loans,

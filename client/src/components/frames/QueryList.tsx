@@ -5,7 +5,7 @@ import { EmptyState, type EmptyStateProps } from "../status/EmptyState";
 import { RefreshBar } from "../status/RefreshBar";
 import { Spinner } from "../status/Spinner";
 import { column, type ColumnWidth } from "./column";
-import { shownData, type Query } from "./query";
+import { shownData, type Query, type ResultIn } from "./query";
 import { QueryStatus } from "./QueryStatus";
 import { useReloading } from "./useReloading";
 
@@ -26,7 +26,7 @@ interface Props<Data, Row> {
 }
 
 /** A screen that is one long list, with its loading, empty, error, refresh and next-page states. */
-export function QueryList<Data, Row>({
+export function QueryList<Data, Row = ResultIn<Data>>({
   query,
   rowsOf,
   keyOf,

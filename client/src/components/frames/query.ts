@@ -15,7 +15,10 @@ export interface Query<Data> {
 export const shownData = <Data>({ currentData, data, isFetching }: Query<Data>): Data | undefined =>
   currentData ?? (isFetching ? data : undefined);
 
+type Listing<Row> = { results: Row[] } | { pages: { results: Row[] }[] };
+
+export type ResultIn<Data> = Data extends Listing<infer Row> ? Row : never;
+
 /** The rows of a list answer, or of all loaded pages. */
-export const resultsOf = <Row>(
-  data: { results: Row[] } | { pages: { results: Row[] }[] },
-): Row[] => ("pages" in data ? data.pages.flatMap((page) => page.results) : data.results);
+export const resultsOf = <Row>(data: Listing<Row>): Row[] =>
+  "pages" in data ? data.pages.flatMap((page) => page.results) : data.results;

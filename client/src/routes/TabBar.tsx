@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Toggle } from "../components/buttons/Toggle";
 import { Icon, type IconName } from "../components/icons/Icon";
-import { Badge } from "../components/status/Badge";
 import { AppText } from "../components/text/AppText";
 import type { TabParams } from "./navigation";
 
@@ -15,11 +15,12 @@ const ICONS: Record<keyof TabParams, IconName> = {
 };
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
   return (
     <View className="border-t border-card bg-page" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-2xl flex-row self-center">
         {state.routes.map(({ key, name }, index) => {
-          const { title, tabBarBadge, tabBarAccessibilityLabel } = descriptors[key]?.options ?? {};
+          const { title, tabBarBadge } = descriptors[key]?.options ?? {};
           const on = index === state.index;
           const open = () => {
             navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
@@ -30,7 +31,10 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               key={key}
               role="tab"
               on={on}
-              aria-label={tabBarAccessibilityLabel ?? title}
+              aria-label={title}
+              accessibilityHint={
+                tabBarBadge ? t("notices.unread", { count: Number(tabBarBadge) }) : undefined
+              }
               onPress={open}
               className="min-h-14 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
             >
@@ -39,10 +43,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   name={ICONS[name as keyof TabParams]}
                   colour={on ? "on-accent" : "ink-muted"}
                 />
-                <Badge
-                  count={Number(tabBarBadge ?? 0)}
-                  className="absolute -right-1 -top-1.5 border border-page"
-                />
+                {tabBarBadge ? (
+                  <View className="absolute -top-1 right-1 h-3.5 w-3.5 rounded-full border-2 border-page bg-accent" />
+                ) : null}
               </View>
               <AppText
                 variant="small"

@@ -1,5 +1,7 @@
 export const en = {
   new: "New",
+  unread_one: "{{count}} unread notice",
+  unread_other: "{{count}} unread notices",
   received: "Received {{time}}",
   markAll: "Mark all as read",
   empty: "No notices",
@@ -37,6 +39,8 @@ export const en = {
 
 export const de: typeof en = {
   new: "Neu",
+  unread_one: "{{count}} ungelesene Mitteilung",
+  unread_other: "{{count}} ungelesene Mitteilungen",
   received: "Erhalten {{time}}",
   markAll: "Alle als gelesen markieren",
   empty: "Keine Mitteilungen",

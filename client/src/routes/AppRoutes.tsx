@@ -1,7 +1,8 @@
 import { MINUTE } from "@library-patron/contract";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { questionSlot } from "../components/overlays/confirm";
 import { toastSlot } from "../components/overlays/toast";
 import { HomeContext } from "../hooks/useHome";
 import { FirstLoadScreen } from "../screens/signIn/FirstLoadScreen";
@@ -30,6 +31,12 @@ export function AppRoutes() {
     [page],
   );
   useFollowLanguage(home?.user);
+
+  // Neither a Retry nor an open question may be carried out in the next user's name.
+  useEffect(() => {
+    questionSlot.get()?.answer(false);
+    if (toastSlot.get()?.retry) toastSlot.set(undefined);
+  }, [userId]);
 
   if (userId && !home) return <FirstLoadScreen query={query} />;
 

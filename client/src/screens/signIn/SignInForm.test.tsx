@@ -30,10 +30,7 @@ beforeEach(async () => {
   type("E-mail", " Ada@Example.org ");
   type("Password", "short");
 });
-afterEach(() => {
-  screen.unmount();
-  app.end();
-});
+afterEach(() => app.end());
 
 describe("on a phone whose build names no server", () => {
   it("signs in at the typed address", async () => {

@@ -15,3 +15,6 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   };
 });
+
+// The preset's version reads Jest's clock, which fails the run if the store's last frame outlives a test file.
+globalThis.requestAnimationFrame = (draw) => Number(setTimeout(() => draw(Date.now())));

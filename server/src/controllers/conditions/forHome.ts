@@ -1,0 +1,3 @@
+import type { CallerScope } from "../library";
+
+export const conditionsForHome: (scope: CallerScope) => Promise<object> = async () => ({});

@@ -1,0 +1,3 @@
+import type { CallerScope } from "../library";
+
+export const consultationsForHome: (scope: CallerScope) => Promise<object> = async () => ({});

@@ -1,0 +1,3 @@
+import type { Scope } from "../library";
+
+export const leaveConsultations: (scope: Scope, userId: string) => Promise<void> = async () => {};

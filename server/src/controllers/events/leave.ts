@@ -1,0 +1,3 @@
+import type { Scope } from "../library";
+
+export const leaveEvents: (scope: Scope, userId: string) => Promise<void> = async () => {};

@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import { errorCode, type Store } from "./store";
+import type { Tables } from "./tables";
+
+const MAX_ATTEMPTS = 40;
+/** A serialization failure, a deadlock, or a key that a concurrent transaction took or removed. */
+const LOST_A_RACE = new Set(["40001", "40P01", "23505", "23503"]);
+const OUTAGE = /^(08|53|57P|58|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+
+export function connectPostgres(connectionString: string): Store {
+  const types = new pg.TypeOverrides();
+  // Instants and counts are 64-bit, and all of them fit a JavaScript number.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A dropped connection is replaced on next use; unheard, its error would end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    engine: "postgres",
+    db,
+    async transact(work) {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await db.transaction().setIsolationLevel("serializable").execute(work);
+        } catch (error) {
+          if (!LOST_A_RACE.has(errorCode(error)) || attempt === MAX_ATTEMPTS) throw error;
+          await sleep(Math.random() * Math.min(2 ** attempt, 200));
+        }
+      }
+    },
+    isOutage: (error) => OUTAGE.test(errorCode(error)),
+    close: () => db.destroy(),
+  };
+}

@@ -14,6 +14,7 @@ export const MAX_URL_LENGTH = 2000;
 /** Authors, subjects and ISBNs of one title, each. */
 export const MAX_LIST_LENGTH = 100;
 
-export const MAX_LISTED_PROBLEMS = 100_000;
+/** Of each kind. */
+export const MAX_LISTED_PROBLEMS = 20_000;
 
 export const inMegabytes = (bytes: number) => `${(bytes / MB).toLocaleString("en")} MB`;

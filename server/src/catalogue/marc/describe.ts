@@ -41,8 +41,8 @@ const inOriginalScript = (record: MarcRecord): MarcRecord => ({
 
 function formatOf(record: MarcRecord, fixed: string): ItemFormat {
   const [type = " ", level = " "] = record.leader.slice(6, 8);
-  if ("gijkor".includes(type)) return "media";
-  if (level === "s") return "journal";
+  if ("cdefgijkor".includes(type)) return "media";
+  if (level === "s" || level === "b") return "journal";
   const online =
     fieldsOf(record, "007").some(({ text }) => text.startsWith("cr")) ||
     fieldsOf(record, "338").some((field) => firstValue(field, "b") === "cr") ||

@@ -73,6 +73,9 @@ export function indexEntryOf(description: Description): IndexEntry {
   const plain = withoutSeriesNote(title);
   return {
     tokens: listed.slice(0, MAX_TOKENS).join(" "),
-    titleWordCount: (plain === title ? titleGroups : wordGroups(plain)).length,
+    titleWordCount: (plain === title ? titleGroups : wordGroups(plain)).reduce(
+      (count, parts) => count + parts.length,
+      0,
+    ),
   };
 }

@@ -29,10 +29,25 @@ interface Copies {
   location: Generated<string>;
   /** Lost by a borrower here, so no import may revive it. */
   writtenOff: Generated<Flag>;
+  /** What the last export said. A status is applied only when the export changes its mind. */
+  exportedStatus: Generated<Exclude<CopyStatus, "on_hold">>;
 }
 export type CopyRow = Selectable<Copies>;
 
+/** How import and search know an item. The item's id is `serial` as text. */
+export interface ListingRow {
+  serial: number;
+  /** The exporting system's own id. */
+  sourceId: string | null;
+  /** Fingerprints of the edition, and of the whole description. */
+  descriptionKey: number;
+  contentKey: number;
+  rank: number;
+  tokens: string;
+}
+
 export interface CatalogueTables {
+  listings: ListingRow;
   items: Items;
   copies: Copies;
 }

@@ -1,0 +1,60 @@
+import { type RawBuilder, sql } from "kysely";
+import type { Db } from "../store";
+import { type MatchSyntax, writeMatch } from "./match";
+import { narrowedBy, type TextIndex } from "./textIndex";
+
+const TSQUERY: MatchSyntax = {
+  token: (token, prefix) => `'${token}'${prefix ? ":*" : ""}`,
+  and: " & ",
+  or: " | ",
+  except: " & !",
+};
+
+/** How far the index of ranks is walked, in the hope of filling a page with frequent words. */
+const WALKED_ROWS = 5000;
+
+async function ranksOf(db: Db, query: RawBuilder<{ rank: number }>) {
+  return (await query.execute(db)).rows.map(({ rank }) => rank);
+}
+
+export const postgresIndex: TextIndex = {
+  async create(db) {
+    // The tokens are taken as they are: PostgreSQL's own parser would split some of them again.
+    await sql`alter table listings add column words tsvector
+      generated always as (array_to_tsvector(string_to_array(tokens, ' '))) stored`.execute(db);
+    await sql`create index listings_words on listings using gin (words)`.execute(db);
+    await sql`create index listings_rank on listings (rank)`.execute(db);
+  },
+
+  // The generated column follows `listings` by itself.
+  replace: async () => undefined,
+
+  async compact(db) {
+    await sql`select gin_clean_pending_list('listings_words')`.execute(db);
+    await sql`analyze listings, items, copies`.execute(db);
+    return false;
+  },
+
+  async find(db, { match, narrowing, after, take, countUpTo }) {
+    const narrowed = narrowedBy(sql`rank`, narrowing);
+    const matches = sql`words @@ ${writeMatch(match, TSQUERY)}::tsquery`;
+    // "+ 0" keeps the planner off the index of ranks, which it would walk to its end for words
+    // that are common alone and rare together.
+    const everyMatch = sql`select rank from listings
+      where ${matches} and rank + 0 > ${after} and ${narrowed}`;
+
+    const some = await ranksOf(db, sql`${everyMatch} limit ${countUpTo}`);
+    const count = some.length;
+    if (count < countUpTo || take === 0)
+      return { ranks: some.sort((a, b) => a - b).slice(0, take), count };
+
+    const nearby = await ranksOf(
+      db,
+      sql`select rank from (
+        select rank, words from listings where rank > ${after} order by rank limit ${WALKED_ROWS}
+      ) as walked where ${matches} and ${narrowed} order by rank limit ${take}`,
+    );
+    if (nearby.length === take) return { ranks: nearby, count };
+    return { ranks: await ranksOf(db, sql`${everyMatch} order by rank + 0 limit ${take}`), count };
+  },
+};

@@ -1,0 +1,66 @@
+import { sql } from "kysely";
+import type { Db } from "../store";
+import { type MatchSyntax, writeMatch } from "./match";
+import { type IndexedTitle, narrowedBy, type TextIndex } from "./textIndex";
+
+const FTS5: MatchSyntax = {
+  token: (token, prefix) => `"${token}"${prefix ? "*" : ""}`,
+  and: " AND ",
+  or: " OR ",
+  except: " NOT ",
+};
+
+/** Pages merged in one step of compacting, during which no one else can write. */
+const PAGES_PER_STEP = 500;
+
+/** FTS5 writes out a segment whenever a row id is lower than the one before it. */
+const inRankOrder = (titles: IndexedTitle[]) =>
+  JSON.stringify(
+    titles.toSorted((a, b) => a.rank - b.rank).map(({ rank, tokens }) => [rank, tokens]),
+  );
+
+async function totalChanges(db: Db) {
+  const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+export const sqliteIndex: TextIndex = {
+  async create(db) {
+    // Only which title has which token is kept. Prefixes count the token's first letter too.
+    await sql`create virtual table words using fts5(
+      tokens, content='', columnsize=0, detail=none, tokenize='ascii', prefix='3 4')`.execute(db);
+    await sql`insert into words(words, rank) values ('automerge', 8)`.execute(db);
+    await sql`insert into words(words, rank) values ('hashsize', 8000000)`.execute(db);
+  },
+
+  async replace(db, removed, added) {
+    await sql`insert into words(words, rowid, tokens)
+      select 'delete', value ->> 0, value ->> 1 from json_each(${inRankOrder(removed)})`.execute(
+      db,
+    );
+    await sql`insert into words(rowid, tokens)
+      select value ->> 0, value ->> 1 from json_each(${inRankOrder(added)})`.execute(db);
+  },
+
+  async compact(db, isFirstStep) {
+    const before = await totalChanges(db);
+    // A negative number starts a merge of all segments; a positive one carries it on.
+    const pages = sql.lit(isFirstStep ? -PAGES_PER_STEP : PAGES_PER_STEP);
+    await sql`insert into words(words, rank) values ('merge', ${pages})`.execute(db);
+    return (await totalChanges(db)) - before > 1;
+  },
+
+  async find(db, { match, narrowing, after, take, countUpTo }) {
+    // One text instead of a thousand rows: making the rows would take longer than finding them.
+    const { rows } = await sql<{ ranks: string | null; count: number }>`
+      select group_concat(found) as ranks, count(*) as count from (
+        select words.rowid as found from words
+        where words match ${writeMatch(match, FTS5)} and words.rowid > cast(${after} as integer)
+          and ${narrowedBy(sql`words.rowid`, narrowing)}
+        order by words.rowid limit ${countUpTo})`.execute(db);
+    return {
+      ranks: rows[0]?.ranks?.split(",", take).map(Number) ?? [],
+      count: rows[0]?.count ?? 0,
+    };
+  },
+};

@@ -1,0 +1,57 @@
+import { type RawBuilder, sql } from "kysely";
+import type { Db } from "../store";
+import type { Match } from "./match";
+import { SERIALS, YEAR_SLOTS, yearSlot } from "./rank";
+
+export interface IndexedTitle {
+  rank: number;
+  tokens: string;
+}
+
+export interface Narrowing {
+  yearFrom?: number;
+  yearTo?: number;
+  availableOnly: boolean;
+}
+
+export interface Lookup {
+  match: Match;
+  narrowing: Narrowing;
+  /** Only ranks above this one. */
+  after: number;
+  /** How many ranks are wanted. */
+  take: number;
+  /** Where counting stops; at least `take`. */
+  countUpTo: number;
+}
+
+/** The one part of the catalogue that each database engine does in its own way. */
+export interface TextIndex {
+  create(db: Db): Promise<void>;
+  /** Called in the transaction that makes the same change to `listings`. */
+  replace(db: Db, removed: IndexedTitle[], added: IndexedTitle[]): Promise<void>;
+  /** One short step of tidying after an import; false when nothing is left to do. */
+  compact(db: Db, isFirstStep: boolean): Promise<boolean>;
+  find(db: Db, lookup: Lookup): Promise<{ ranks: number[]; count: number }>;
+}
+
+/** The filters, as a condition on a rank. */
+export function narrowedBy(
+  rank: RawBuilder<unknown>,
+  { yearFrom, yearTo, availableOnly }: Narrowing,
+) {
+  const conditions = [sql`true`];
+  if (yearFrom !== undefined || yearTo !== undefined) {
+    const slot = sql`${rank} / ${sql.lit(SERIALS)} % ${sql.lit(YEAR_SLOTS)}`;
+    conditions.push(
+      sql`${slot} between ${yearSlot(yearTo ?? 9999)} and ${yearSlot(yearFrom ?? -9999)}`,
+    );
+  }
+  if (availableOnly) {
+    conditions.push(sql`exists (
+      select 1 from copies
+      where ${sql.ref("itemId")} = cast(${rank} % ${sql.lit(SERIALS)} as text)
+        and status = 'available' and loanable = 1)`);
+  }
+  return sql.join(conditions, sql` and `);
+}

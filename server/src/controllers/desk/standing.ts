@@ -51,7 +51,11 @@ export async function changeStanding(
     }
   }
   if (role && role !== patron.role) {
-    if (role === "patron") await ensureOtherStaff(scope, patronId);
+    if (role === "patron") {
+      await ensureOtherStaff(scope, patronId);
+      // Answers kept for a staff member name other patrons, and deletion looks only among staff.
+      await scope.db.deleteFrom("storedAnswers").where("callerId", "=", patronId).execute();
+    }
     await updateUser(scope, patronId, { role });
     await record(scope, role === "staff" ? "staff_granted" : "staff_removed", { patronId });
   }

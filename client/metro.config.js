@@ -11,6 +11,9 @@ const UNUSED = [
   { from: "react-native-gesture-handler", name: "react-native-reanimated", platform: "web" },
 ];
 
+// The web build serves the barcode decoder itself.
+config.resolver.assetExts.push("wasm");
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const origin = context.originModulePath.replaceAll("\\", "/");
   const unused = UNUSED.some(

@@ -10,12 +10,14 @@ import * as fields from "./fields";
 import * as floors from "./floors";
 import * as home from "./home";
 import * as links from "./links";
+import * as loanRefusals from "./loanRefusals";
 import * as loans from "./loans";
 import * as messages from "./messages";
 import * as more from "./more";
 import * as notices from "./notices";
 import * as printing from "./printing";
 import * as requests from "./requests";
+import * as scanner from "./scanner";
 import * as search from "./search";
 
 /** Each topic's texts stand under its name: `t("loans.renew")`. */
@@ -26,7 +28,9 @@ export const TOPICS = {
   more,
   notices,
   home,
+  scanner,
   search,
+  loanRefusals,
   loans,
   demo,
   desk,

@@ -5,6 +5,7 @@ export * from "./rules/bookingSlots";
 export * from "./rules/calendar";
 export * from "./rules/conditionBands";
 export * from "./rules/directions";
+export * from "./rules/distance";
 export * from "./rules/due";
 export * from "./rules/isbn";
 export * from "./rules/printCost";

@@ -1,9 +1,23 @@
 import { program } from "commander";
+import { version } from "../../../package.json";
+import { addStaffCommand } from "./commands/addStaff";
+import { backupCommand, restoreCommand } from "./commands/backup";
 import { importCommand } from "./commands/import";
+import { serveCommand } from "./commands/serve";
 import { standInCommand } from "./commands/standIn";
+import { withEnvironment } from "./environment";
+import { failureText } from "./failures";
 
-await program
+program
   .name("library-patron")
-  .addCommand(importCommand)
-  .addCommand(standInCommand)
-  .parseAsync();
+  .description("The server of the Library Patron app")
+  .version(version)
+  // The demo and the stand-in must never pick up a real library's variables.
+  .addCommand(withEnvironment(serveCommand))
+  .addCommand(withEnvironment(importCommand))
+  .addCommand(withEnvironment(addStaffCommand))
+  .addCommand(withEnvironment(backupCommand))
+  .addCommand(withEnvironment(restoreCommand))
+  .addCommand(withEnvironment(standInCommand, "LIBRARY_PATRON_STAND_IN"));
+
+await program.parseAsync().catch((error: unknown) => program.error(`error: ${failureText(error)}`));

@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { appendFileSync, chmodSync, existsSync, mkdirSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { migrate } from "./migrate";
 import { connectPostgres } from "./postgres";
@@ -13,11 +13,26 @@ export interface StoreLocation {
 
 export const databaseFile = (dataFolder: string) => join(dataFolder, "library.sqlite");
 
-function connect({ data, databaseUrl }: StoreLocation): Store {
-  if (databaseUrl) return connectPostgres(databaseUrl);
+/** A folder that already holds other things keeps its mode: it may be shared, such as /tmp. */
+export function makeDataFolder(folder: string): void {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  if (readdirSync(folder).length === 0) chmodSync(folder, 0o700);
+}
+
+/** Connects, and leaves the schema as it is. */
+export function connect({ data, databaseUrl }: StoreLocation): Store {
+  if (databaseUrl) {
+    if (/^postgres(ql)?:\/\//.test(databaseUrl)) return connectPostgres(databaseUrl);
+    throw new Error("A database URL starts with postgres:// or postgresql://.");
+  }
   if (!data) return connectSqlite(":memory:");
-  mkdirSync(data, { recursive: true, mode: 0o700 });
-  return connectSqlite(databaseFile(data));
+  const file = databaseFile(data);
+  if (!existsSync(file)) {
+    makeDataFolder(data);
+    // SQLite would make it readable by all. Its journal files take the mode of this one.
+    appendFileSync(file, "", { mode: 0o600 });
+  }
+  return connectSqlite(file);
 }
 
 /** Connects and brings the schema up to date. */

@@ -1,7 +1,8 @@
+import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
-import { healthCalls } from "@library-patron/contract";
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import { healthCalls, MINUTE } from "@library-patron/contract";
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { version } from "../../../../package.json";
 import { readScope, type Library } from "../../controllers/library";
@@ -10,6 +11,8 @@ import { LIBRARY_ROUTES } from "..";
 import { Api, type Routes } from "./api";
 import { useContractBodies } from "./bodies";
 import { errorHandler } from "./errors";
+import { useSecurityHeaders } from "./headers";
+import { logRequests } from "./logging";
 import { serveWebApp } from "./webApp";
 
 export interface AppOptions {
@@ -19,10 +22,14 @@ export interface AppOptions {
   /** The demo's or the stand-in's own routes. */
   extraRoutes?: Routes;
   demo?: boolean;
+  /** Another origin whose pages may call the API. */
+  allowOrigin?: string;
   fastify?: FastifyServerOptions;
 }
 
 const MAX_JSON_BYTES = 1024 * 1024;
+/** Below this, compressing an answer takes longer than sending it. */
+const LEAST_BYTES_COMPRESSED = 16 * 1024;
 
 export async function buildApp(library: Library, options: AppOptions): Promise<FastifyInstance> {
   const onError = errorHandler(library);
@@ -30,13 +37,25 @@ export async function buildApp(library: Library, options: AppOptions): Promise<F
     bodyLimit: MAX_JSON_BYTES,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: onError,
+    // Time for the largest upload on a poor connection; Fastify's default is for ever.
+    requestTimeout: 5 * MINUTE,
+    // Fastify's own lines quote the address, with its search terms.
+    logController: new LogController({ disableRequestLogging: true }),
+    return503OnClosing: false,
     ...options.fastify,
   });
   app.decorate("calls", []);
   app.decorateRequest("caller", null);
   app.setErrorHandler(onError);
   useContractBodies(app);
+  logRequests(app);
 
+  await useSecurityHeaders(app, options.allowOrigin);
+  await app.register(compress, {
+    encodings: ["gzip"],
+    threshold: LEAST_BYTES_COMPRESSED,
+    globalDecompression: false,
+  });
   if (options.rateLimits) await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     openapi: {
@@ -67,5 +86,6 @@ export async function buildApp(library: Library, options: AppOptions): Promise<F
     { prefix: "/api" },
   );
   if (options.webRoot) await serveWebApp(app, options.webRoot);
+  else app.setNotFoundHandler(async () => Promise.reject(notFound()));
   return app;
 }

@@ -1,0 +1,71 @@
+import { existsSync } from "node:fs";
+import type { AddressInfo } from "node:net";
+import { join } from "node:path";
+import type { FastifyInstance } from "fastify";
+import { WEB_BUILD } from "../config/paths";
+import type { Library } from "../controllers/library";
+import type { Job } from "../jobs/job";
+import { JOBS, startJobs } from "../jobs/scheduler";
+import { buildApp, type AppOptions } from "../routes/http/app";
+import { logTo, type LogLevel } from "../routes/http/logging";
+
+export interface ListenOptions {
+  host: string;
+  port: number;
+  sip2Host?: string;
+  sip2Port?: number;
+  logLevel: LogLevel;
+  trustProxy?: string;
+  allowOrigin?: string;
+}
+
+type Flavour = Pick<AppOptions, "rateLimits" | "extraRoutes" | "demo"> & { extraJobs?: Job[] };
+
+/** How long requests under way may take once the server has been told to stop. */
+const GRACE_MS = 8000;
+
+async function drain(app: FastifyInstance) {
+  // A kept-alive connection that was busy at the signal would otherwise linger until it times out.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export const webAddress = (host: string, port: number) =>
+  `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
+
+/** Serves a library until SIGINT or SIGTERM, prints where, and returns the HTTP port. */
+export async function runServer(library: Library, options: ListenOptions, flavour: Flavour) {
+  const { host, trustProxy, allowOrigin } = options;
+  const hasWebBuild = existsSync(join(WEB_BUILD, "index.html"));
+  const app = await buildApp(library, {
+    ...flavour,
+    allowOrigin,
+    webRoot: hasWebBuild ? WEB_BUILD : undefined,
+    fastify: { trustProxy, logger: logTo(process.stderr, options.logLevel) },
+  });
+  if (!hasWebBuild) app.log.warn("Serving the API alone; `npm run build` makes the web app");
+
+  await app.listen({ host, port: options.port });
+  const stopJobs = startJobs(library, (err, job) => app.log.error({ err, job }, "A job failed"), [
+    ...JOBS,
+    ...(flavour.extraJobs ?? []),
+  ]);
+
+  let stopping: Promise<void> | undefined;
+  const stop = async (signal: string) => {
+    app.log.info({ signal }, "Stopping");
+    await Promise.all([drain(app), stopJobs()]);
+    await library.store.close();
+    process.exit(0);
+  };
+  // Under npm, one Ctrl-C arrives twice: from the terminal, and passed on.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop(signal)));
+
+  const { port } = app.server.address() as AddressInfo;
+  const lines = [`Listening on ${webAddress(host, port)}`];
+  console.log(lines.join("\n"));
+  return port;
+}

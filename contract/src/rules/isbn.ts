@@ -1,5 +1,9 @@
-const weightedSum = (digits: string, weightAt: (index: number) => number) =>
-  [...digits].reduce((sum, digit, i) => sum + (digit === "X" ? 10 : +digit) * weightAt(i), 0);
+function weightedSum(digits: string, weightAt: (index: number) => number): number {
+  let sum = 0;
+  for (let i = 0; i < digits.length; i++)
+    sum += (digits[i] === "X" ? 10 : Number(digits[i])) * weightAt(i);
+  return sum;
+}
 
 const ean13CheckDigit = (first12: string) =>
   (10 - (weightedSum(first12, (i) => (i % 2 ? 3 : 1)) % 10)) % 10;

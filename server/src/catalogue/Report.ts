@@ -20,7 +20,6 @@ export class Report {
   note(problem: Problem) {
     const count = (this.problemCounts[problem.code] ?? 0) + 1;
     this.problemCounts[problem.code] = count;
-    // A copy, since a slice of a record's text would keep the whole record in memory.
-    if (count <= MAX_LISTED_PROBLEMS) this.problems.push(structuredClone(problem));
+    if (count <= MAX_LISTED_PROBLEMS) this.problems.push(problem);
   }
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { THREADED_FROM_BYTES } from "./importCatalogue";
 import { reportText } from "./reportText";
 import { fileWith } from "./testing/files";
 import { iso2709Of } from "./testing/marcWriter";
@@ -138,6 +139,17 @@ it("can be run again after an interruption, and compacts its index", async () =>
     itemChanges: { added: 1000, changed: 0 },
   });
   expect((await search("report 3999")).results).toMatchObject([{ copyCount: 1 }]);
+});
+
+it("reads a large file in a thread, with the same results and refusals", async () => {
+  const { importFile, titles } = await testCatalogue();
+  const padding = "x".repeat(THREADED_FROM_BYTES);
+  const record = (title: string) =>
+    iso2709Of([`245 00 $a ${title}`, `500    $a ${padding}`, "952    $p A"]);
+  await importFile(fileWith(record("Ema")));
+  await importFile(fileWith(record("Emma")));
+  expect(await titles("")).toEqual(["Emma"]);
+  await expect(importFile(fileWith(padding))).rejects.toThrow("no catalogue");
 });
 
 describe("removing what an export no longer lists", () => {

@@ -1,16 +1,16 @@
 import { setTimeout } from "node:timers/promises";
 import { inTransaction, type Library } from "../controllers/library";
 import { textIndexOf } from "../models/catalogue/engines";
-import { MAX_RECORDS } from "./limits";
 import { admit } from "./mirror/admit";
 import { FirstSeen } from "./mirror/FirstSeen";
 import { mirrorBatch } from "./mirror/mirrorBatch";
 import { removeUnlisted } from "./mirror/removeUnlisted";
-import { GAP_MS, type Incoming, isUndecided, type Run } from "./mirror/run";
+import { GAP_MS, isUndecided, type Run } from "./mirror/run";
 import { lastSerialOf } from "./mirror/titles";
-import { openCatalogueFile, type ReadOptions } from "./openCatalogueFile";
+import { fileStats, type ReadOptions } from "./openCatalogueFile";
 import { ImportRefusal, type Problem } from "./problems";
-import type { CatalogueFile } from "./records";
+import { readBatches, type Reading } from "./reading/readBatches";
+import { readInThread } from "./reading/readInThread";
 import { Report } from "./Report";
 
 export interface Progress {
@@ -26,14 +26,15 @@ export interface ImportOptions extends ReadOptions {
   onProgress?: (progress: Progress) => void;
 }
 
-/** Titles and copies in one transaction: about a tenth of a second of holding the lock. */
-const ROWS_PER_BATCH = 3000;
+/** Below this, starting a thread takes longer than it saves. */
+export const THREADED_FROM_BYTES = 4_000_000;
 /** Compacting rewrites the whole text index, which a few changes do not repay. */
 const SHARE_WORTH_COMPACTING = 0.05;
 const LEAST_WORTH_COMPACTING = 1000;
 
 async function startRun(library: Library, dryRun: boolean): Promise<Run> {
-  const { db } = library.store;
+  const { db, engine } = library.store;
+  await textIndexOf(engine).prepareImport(db);
   const lastSerial = await lastSerialOf(db);
   return {
     library,
@@ -51,40 +52,22 @@ async function startRun(library: Library, dryRun: boolean): Promise<Run> {
   };
 }
 
-/**
- * The first reading settles the records whose item is certain. The others wait for a second one,
- * by when it is known which items the rest of the file claims.
- */
+/** Without `wanted`, the first reading; with it, the second. */
 async function readThrough(
   run: Run,
-  file: CatalogueFile,
-  step: Progress["step"],
+  reading: Reading,
+  size: number,
   { onProgress }: ImportOptions,
 ) {
-  const isFirst = step === "Reading";
-  const isLast = !isFirst || run.lastOldSerial === 0;
+  const isFirst = !reading.wanted;
   const note = (problem: Problem) => isFirst && run.report.note(problem);
-  let batch: Incoming[] = [];
-  let rows = 0;
-  for await (const entry of file.entries((bytesRead) =>
-    onProgress?.({ step, bytesRead, size: file.size }),
-  )) {
-    if (entry.position > MAX_RECORDS) {
-      throw new ImportRefusal(
-        `The file has more than the limit of ${MAX_RECORDS.toLocaleString("en")} records.`,
-      );
-    }
-    if (!isFirst && !isUndecided(run.serialAt[entry.position])) continue;
-    const record = admit(run, entry, file.oneRowPerCopy, note);
-    if (!record) continue;
-    batch.push(record);
-    rows += 1 + record.copies.length;
-    if (rows >= ROWS_PER_BATCH) {
-      await mirrorBatch(run, batch, isLast);
-      [batch, rows] = [[], 0];
-    }
+  const read = size < THREADED_FROM_BYTES ? readBatches : readInThread;
+  for await (const { records, oneRowPerCopy, bytesRead, problems } of read(reading)) {
+    onProgress?.({ step: isFirst ? "Reading" : "Matching", bytesRead, size });
+    const admitted = records.flatMap((record) => admit(run, record, oneRowPerCopy, note) ?? []);
+    await mirrorBatch(run, admitted, !isFirst || run.lastOldSerial === 0);
+    problems.forEach(note);
   }
-  await mirrorBatch(run, batch, isLast);
 }
 
 async function compactIndex({ library, report, lastSerial }: Run) {
@@ -110,20 +93,30 @@ export async function importCatalogue(
   filePath: string,
   options: ImportOptions = {},
 ): Promise<Report> {
-  const file = await openCatalogueFile(filePath, options);
+  const { size, mtimeMs } = await fileStats(filePath);
+  const reading = { path: filePath, holdings: options.holdings, encoding: options.encoding };
   const run = await startRun(library, options.dryRun ?? false);
   const { report } = run;
+  async function checkUnchanged() {
+    if ((await fileStats(filePath)).mtimeMs === mtimeMs) return;
+    throw new ImportRefusal("The file changed while it was being imported. Import it again.");
+  }
 
-  await readThrough(run, file, "Reading", options);
-  for (const problem of file.closingProblems()) report.note(problem);
+  await readThrough(run, reading, size, options);
+  await checkUnchanged();
   const damage = report.problems.find(({ code }) => code === "damaged_record");
   if (damage && run.serialAt.length === 0) {
     throw new ImportRefusal(
       `No record of the file can be read. The first says: ${damage.message}.`,
     );
   }
-  if (run.serialAt.some((serial) => isUndecided(serial)))
-    await readThrough(run, file, "Matching", options);
+  // The first reading settles the records whose item is certain. The others wait for a second
+  // one, by when it is known which items the rest of the file claims.
+  const wanted = Uint8Array.from(run.serialAt, (serial) => Number(isUndecided(serial)));
+  if (wanted.includes(1)) {
+    await readThrough(run, { ...reading, wanted }, size, options);
+    await checkUnchanged();
+  }
   if (options.removeUnlisted) await removeUnlisted(run);
   if (!run.dryRun) await compactIndex(run);
   return report;

@@ -30,14 +30,14 @@ const PACKED_FILES: Record<string, string> = {
   d0cf: "a workbook: save it as CSV",
 };
 
-async function sizeOf(path: string): Promise<number> {
+export async function fileStats(path: string) {
   const stats = await stat(path).catch(() => undefined);
   if (!stats?.isFile()) throw new ImportRefusal(`There is no file at ${path}.`);
   if (stats.size === 0) throw new ImportRefusal("The file is empty.");
   if (stats.size > MAX_FILE_BYTES) {
     throw new ImportRefusal(`The file is larger than the limit of ${inMegabytes(MAX_FILE_BYTES)}.`);
   }
-  return stats.size;
+  return stats;
 }
 
 const sampleAt = (path: string, start: number) =>
@@ -68,7 +68,7 @@ export async function openCatalogueFile(
   options: ReadOptions,
 ): Promise<CatalogueFile> {
   const layout = await loadHoldingsLayout(options.holdings ?? DEFAULT_HOLDINGS);
-  const size = await sizeOf(path);
+  const { size } = await fileStats(path);
   const head = await sampleAt(path, 0);
   const tail = await sampleAt(path, Math.max(0, size - SAMPLE_BYTES));
   const signature = head.toString("hex", 0, 2);
@@ -86,7 +86,7 @@ export async function openCatalogueFile(
     if (tail.findLast((byte) => byte === RECORD_END || !isPadding(byte)) !== RECORD_END)
       throw truncated();
     const parse = iso2709Parser(options.encoding);
-    return { size, ...marcFile((progress) => splitIso2709(readBytes(progress)), parse, layout) };
+    return marcFile((progress) => splitIso2709(readBytes(progress)), parse, layout);
   }
 
   const declared = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(head.toString("latin1", 0, 200))?.[1];
@@ -100,13 +100,10 @@ export async function openCatalogueFile(
       `The file is no catalogue, or not ${encoding} text: ${ENCODING_ADVICE}.`,
     );
   }
-  if (!start.trimStart().startsWith("<")) return { size, ...(await csvFile(start, readText)) };
+  if (!start.trimStart().startsWith("<")) return csvFile(start, readText);
 
   checkXmlEnding(start, new TextDecoder(glance.encoding).decode(tail));
   // Text that does not decode must be refused before anything has changed.
   for await (const text of readText()) void text;
-  return {
-    size,
-    ...marcFile((progress) => splitMarcXml(readText(progress)), parseMarcXml, layout),
-  };
+  return marcFile((progress) => splitMarcXml(readText(progress)), parseMarcXml, layout);
 }

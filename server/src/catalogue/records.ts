@@ -44,7 +44,6 @@ export interface Entry {
 }
 
 export interface CatalogueFile {
-  size: number;
   /** A CSV has a row for each copy, so a title that comes again is no surprise there. */
   oneRowPerCopy: boolean;
   entries(onBytesRead: (bytes: number) => void): AsyncIterable<Entry>;

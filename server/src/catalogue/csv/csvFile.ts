@@ -63,10 +63,7 @@ function misaligned(count: number, { cells, delimiter }: Header): ExportedRecord
   return { copies: [], problems: [{ code: "damaged_record", message }] };
 }
 
-export async function csvFile(
-  start: string,
-  readText: ReadText,
-): Promise<Omit<CatalogueFile, "size">> {
+export async function csvFile(start: string, readText: ReadText): Promise<CatalogueFile> {
   const header = findHeader(start);
   await checkWhole(readText, header);
   const { columns } = header;

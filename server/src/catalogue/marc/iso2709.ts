@@ -63,10 +63,15 @@ function decoderFor(encoding?: string): Decode {
 
 /** The tags in the order in which their fields lie, which need not be the directory's. */
 function tagsOf(directory: string, offsetsFit: boolean): string[] {
-  const entries = directory.match(/.{12}/gs) ?? [];
-  const offset = (entry: string) => Number(entry.slice(7));
-  if (offsetsFit) entries.sort((a, b) => offset(a) - offset(b));
-  return entries.map((entry) => entry.slice(0, 3));
+  const entries: { tag: string; offset: number }[] = [];
+  for (let at = 0; at < directory.length; at += ENTRY_LENGTH) {
+    entries.push({
+      tag: directory.slice(at, at + 3),
+      offset: Number(directory.slice(at + 7, at + ENTRY_LENGTH)),
+    });
+  }
+  if (offsetsFit) entries.sort((a, b) => a.offset - b.offset);
+  return entries.map(({ tag }) => tag);
 }
 
 export function iso2709Parser(encoding?: string) {

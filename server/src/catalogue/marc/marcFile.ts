@@ -47,7 +47,7 @@ export function marcFile<Piece>(
   split: (onBytesRead: (bytes: number) => void) => AsyncIterable<Piece>,
   parse: (piece: Piece) => MarcRecord,
   layout: HoldingsLayout,
-): Omit<CatalogueFile, "size"> {
+): CatalogueFile {
   const check = layoutCheck(layout);
   function read(piece: Piece): ExportedRecord {
     try {

@@ -68,14 +68,14 @@ export async function planCopies(
     );
     if (differs(before, after)) plan.changed.push({ before, after, placed });
     if (conflict) {
-      const { position, description } = placed.record;
+      const { position, title } = placed.record;
       const message = `Copy ${quoted(barcode)} ${conflict}`;
       plan.conflicts.set(barcode, {
         code: "conflict",
         message,
         barcode,
         record: position,
-        title: description.title,
+        title: title.item.title,
       });
     }
   }

@@ -38,7 +38,8 @@ function planTitles(
     const old = recognise(record);
     if (old) {
       run.claimed[old.serial] = 1;
-      if (old.contentKey !== record.contentKey) plan.changed.push(titleRows(old.serial, record));
+      if (old.contentKey !== record.title.contentKey)
+        plan.changed.push(titleRows(old.serial, record));
     } else if (mayAdd) plan.added.push(titleRows(++run.lastSerial, record));
     else return -record.position;
     run.report.items++;

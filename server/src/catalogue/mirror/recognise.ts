@@ -35,7 +35,7 @@ const byDescription = async (run: Run, records: Incoming[]) =>
     await freeListings(
       run,
       "descriptionKey",
-      records.map((record) => record.descriptionKey),
+      records.map((record) => record.title.descriptionKey),
     ),
     (listing) => listing.descriptionKey,
   );
@@ -65,17 +65,17 @@ export async function certainRecogniser(
 ): Promise<Recogniser> {
   const described = await byDescription(run, records);
   return (record) => {
-    const { sourceId } = record.description;
+    const { sourceId } = record.title;
     const owners = ownersOf(record, stored);
     return described
-      .get(record.descriptionKey)
+      .get(record.title.descriptionKey)
       ?.find(
         (listing) =>
           isFree(run)(listing) &&
           listing.sourceId === sourceId &&
           (sourceId !== null ||
             owners.has(listing.serial) ||
-            (!record.copies.length && listing.contentKey === record.contentKey)),
+            (!record.copies.length && listing.contentKey === record.title.contentKey)),
       );
   };
 }
@@ -109,7 +109,7 @@ export async function likelyRecogniser(
   const withId = await freeListings(
     run,
     "sourceId",
-    records.flatMap(({ description }) => description.sourceId ?? []),
+    records.flatMap(({ title }) => title.sourceId ?? []),
   );
   const allOwnersOf = (record: Incoming) => [
     ...ownersOf(record, stored),
@@ -126,7 +126,8 @@ export async function likelyRecogniser(
   const bySerial = new Map(owning.map((listing) => [listing.serial, listing]));
 
   return (record) => {
-    const { sourceId, title, isbn } = record.description;
+    const { sourceId } = record.title;
+    const { title, isbn } = record.title.item;
     const owners = allOwnersOf(record).flatMap((serial) => bySerial.get(serial) ?? []);
     /** For each copy that an old item has left: where its title stands in the file, or 0. */
     const placesOf = ({ serial }: Listing) =>
@@ -153,7 +154,10 @@ export async function likelyRecogniser(
       first(owners, (old) => sourceId !== null && old.sourceId === sourceId) ??
       first(sameId.slice(0, MOST_WITH_ONE_ID), (old) => !hasCopiesElsewhere(old) && isAlike(old)) ??
       first(owners, (old) => isAlike(old) || (!idsDiffer(old) && hasAllItsCopies(old))) ??
-      first(described.get(record.descriptionKey), (old) => !idsDiffer(old) || !placesOf(old).length)
+      first(
+        described.get(record.title.descriptionKey),
+        (old) => !idsDiffer(old) || !placesOf(old).length,
+      )
     );
   };
 }

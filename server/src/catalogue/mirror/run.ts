@@ -1,5 +1,6 @@
 import type { Library } from "../../controllers/library";
-import type { Description, ExportedCopy } from "../records";
+import type { PreparedTitle } from "../reading/prepare";
+import type { ExportedCopy } from "../records";
 import type { Report } from "../Report";
 import type { FirstSeen } from "./FirstSeen";
 
@@ -8,9 +9,7 @@ export interface Incoming {
   position: number;
   /** The position of the first record or row of the same title; usually its own. */
   firstPosition: number;
-  description: Description;
-  descriptionKey: number;
-  contentKey: number;
+  title: PreparedTitle;
   copies: ExportedCopy[];
 }
 

@@ -2,33 +2,17 @@ import { textIndexOf } from "../../models/catalogue/engines";
 import { insertRows } from "../../models/catalogue/insertRows";
 import { rankOf } from "../../models/catalogue/rank";
 import type { Db, Engine } from "../../models/store";
-import { indexEntryOf } from "../search/tokens";
 import { inChunks } from "./chunks";
 import type { Incoming } from "./run";
 
 /** The content key of a title that a full export no longer lists. No description has it. */
 export const UNLISTED = -1;
 
-export function titleRows(serial: number, { description, descriptionKey, contentKey }: Incoming) {
-  const { sourceId, title, originalTitle, isbn, format, year, onlineUrl } = description;
-  const { tokens, titleWordCount } = indexEntryOf(description);
-  const [authors, subjects] = [
-    JSON.stringify(description.authors),
-    JSON.stringify(description.subjects),
-  ];
-  const rank = rankOf(titleWordCount, year, serial);
+export function titleRows(serial: number, { title }: Incoming) {
+  const { item, sourceId, descriptionKey, contentKey, tokens } = title;
+  const rank = rankOf(title.titleWordCount, item.year, serial);
   return {
-    item: {
-      id: String(serial),
-      title,
-      originalTitle,
-      authors,
-      isbn,
-      format,
-      year,
-      subjects,
-      onlineUrl,
-    },
+    item: { id: String(serial), ...item },
     listing: { serial, sourceId, descriptionKey, contentKey, rank, tokens },
   };
 }

@@ -14,7 +14,7 @@ const MAX_TOKENS = 4000;
 
 export const wordToken = (place: Place, word: string) =>
   place + (word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join("") : word);
-export const exactToken = (key: string) => `x${fingerprint(key).toString(36)}`;
+export const exactToken = (key: string) => `x${fingerprint(key)}`;
 export const isbnToken = (isbn13: string) => `i${isbn13}`;
 export const formatToken = (format: ItemFormat) => `f${format}`;
 
@@ -63,10 +63,9 @@ export function indexEntryOf(description: Description): IndexEntry {
   const listed = [...tokens];
   for (const word of words) listed.push(wordToken(IN_TITLE, word));
 
-  for (const text of [...authors, ...subjects, ...otherText]) {
-    addWords(words, wordGroups(text));
-    addOtherSpellings(words, text);
-  }
+  const elsewhere = [...authors, ...subjects, ...otherText].join(" ").replaceAll(" – ", " ");
+  addWords(words, wordGroups(elsewhere));
+  addOtherSpellings(words, elsewhere);
   if (year) words.add(String(Math.abs(year)));
   for (const word of words) listed.push(wordToken(ANYWHERE, word));
 

@@ -26,6 +26,8 @@ export const postgresIndex: TextIndex = {
     await sql`create index listings_rank on listings (rank)`.execute(db);
   },
 
+  prepareImport: async () => undefined,
+
   // The generated column follows `listings` by itself.
   replace: async () => undefined,
 

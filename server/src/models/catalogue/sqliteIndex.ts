@@ -33,6 +33,13 @@ export const sqliteIndex: TextIndex = {
     await sql`insert into words(words, rank) values ('hashsize', 8000000)`.execute(db);
   },
 
+  async prepareImport(db) {
+    await sql`pragma cache_size = -48000`.execute(db);
+    // A statement of many rows keeps a journal, and index pages recur from batch to batch.
+    await sql`pragma temp_store = memory`.execute(db);
+    await sql`pragma wal_autocheckpoint = 20000`.execute(db);
+  },
+
   async replace(db, removed, added) {
     await sql`insert into words(words, rowid, tokens)
       select 'delete', value ->> 0, value ->> 1 from json_each(${inRankOrder(removed)})`.execute(

@@ -1,0 +1,22 @@
+import { on } from "node:events";
+import { parentPort, workerData } from "node:worker_threads";
+import { ImportRefusal } from "../problems";
+import { readBatches, type Reading } from "./readBatches";
+import type { ThreadMessage } from "./readInThread";
+
+if (!parentPort) throw new Error("This module is started by readInThread");
+const port = parentPort;
+// As JSON, which the other thread takes apart in half the time of a structured clone.
+const send = (message: ThreadMessage) => port.postMessage(JSON.stringify(message));
+const requests = on(port, "message");
+
+try {
+  for await (const batch of readBatches(workerData as Reading)) {
+    await requests.next();
+    send({ batch });
+  }
+  send({});
+} catch (error) {
+  if (!(error instanceof ImportRefusal)) throw error;
+  send({ refusal: error.message });
+}

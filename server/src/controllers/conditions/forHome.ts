@@ -1,3 +1,6 @@
 import type { CallerScope } from "../library";
+import { listFavourites } from "./favourites";
 
-export const conditionsForHome: (scope: CallerScope) => Promise<object> = async () => ({});
+export const conditionsForHome = async (scope: CallerScope) => ({
+  favouriteAreas: await listFavourites(scope),
+});

@@ -1,11 +1,11 @@
-import { setTimeout } from "node:timers/promises";
-import { inTransaction, type Library } from "../controllers/library";
+import type { Library } from "../controllers/library";
 import { textIndexOf } from "../models/catalogue/engines";
 import { admit } from "./mirror/admit";
 import { FirstSeen } from "./mirror/FirstSeen";
 import { mirrorBatch } from "./mirror/mirrorBatch";
+import { Pace } from "./mirror/Pace";
 import { removeUnlisted } from "./mirror/removeUnlisted";
-import { GAP_MS, isUndecided, type Run } from "./mirror/run";
+import { isUndecided, type Run } from "./mirror/run";
 import { lastSerialOf } from "./mirror/titles";
 import { fileStats, type ReadOptions } from "./openCatalogueFile";
 import { ImportRefusal, type Problem } from "./problems";
@@ -33,11 +33,11 @@ const SHARE_WORTH_COMPACTING = 0.05;
 const LEAST_WORTH_COMPACTING = 1000;
 
 async function startRun(library: Library, dryRun: boolean): Promise<Run> {
-  const { db, engine } = library.store;
-  await textIndexOf(engine).prepareImport(db);
+  const { db } = library.store;
   const lastSerial = await lastSerialOf(db);
   return {
     library,
+    pace: new Pace(library),
     dryRun,
     report: new Report(),
     lastOldSerial: lastSerial,
@@ -65,12 +65,14 @@ async function readThrough(
   for await (const { records, oneRowPerCopy, bytesRead, problems } of read(reading)) {
     onProgress?.({ step: isFirst ? "Reading" : "Matching", bytesRead, size });
     const admitted = records.flatMap((record) => admit(run, record, oneRowPerCopy, note) ?? []);
-    await mirrorBatch(run, admitted, !isFirst || run.lastOldSerial === 0);
+    for await (const portion of run.pace.portions(admitted)) {
+      await mirrorBatch(run, portion, !isFirst || run.lastOldSerial === 0);
+    }
     problems.forEach(note);
   }
 }
 
-async function compactIndex({ library, report, lastSerial }: Run) {
+async function compactIndex({ library, pace, report, lastSerial }: Run) {
   const { added, changed, removed } = report.itemChanges;
   if (
     added + changed + removed <
@@ -78,13 +80,8 @@ async function compactIndex({ library, report, lastSerial }: Run) {
   )
     return;
   const index = textIndexOf(library.store.engine);
-  for (
-    let isFirst = true;
-    await inTransaction(library, ({ db }) => index.compact(db, isFirst));
-    isFirst = false
-  ) {
-    await setTimeout(GAP_MS);
-  }
+  let isFirstStep = true;
+  while (await pace.write(({ db }) => index.compact(db, isFirstStep))) isFirstStep = false;
 }
 
 /** Mirrors a catalogue export. Throws an `ImportRefusal` if the file as a whole is unfit. */

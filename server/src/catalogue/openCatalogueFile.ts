@@ -95,7 +95,7 @@ export async function openCatalogueFile(
     decodeText(readBytes(progress), encoding);
   const glance = new TextDecoder(strictDecoder(encoding).encoding);
   const start = glance.decode(head, { stream: true });
-  if (start.includes("\0")) {
+  if (start.slice(0, 16).includes("\0")) {
     throw new ImportRefusal(
       `The file is no catalogue, or not ${encoding} text: ${ENCODING_ADVICE}.`,
     );

@@ -1,4 +1,3 @@
-import { inTransaction } from "../../controllers/library";
 import { ImportRefusal, type Problem } from "../problems";
 import { settleQueues } from "./circulation";
 import {
@@ -56,7 +55,7 @@ function planTitles(
 }
 
 function write(run: Run, titles: TitlePlan, planned: CopyPlan) {
-  return inTransaction(run.library, async (scope) => {
+  return run.pace.write(async (scope) => {
     const { db } = scope;
     if ((await lastSerialOf(db)) !== run.lastSerial - titles.added.length) {
       throw new ImportRefusal(

@@ -1,14 +1,12 @@
 import type { CopyRow } from "../../models/tables/catalogue";
-import { setTimeout } from "node:timers/promises";
-import { inTransaction } from "../../controllers/library";
 import type { Db } from "../../models/store";
 import { type Problem, type ProblemCode, quoted } from "../problems";
 import { groupBy, inChunks } from "./chunks";
 import { lentAmong, reservedAmong, settleQueues } from "./circulation";
-import { GAP_MS, type Run } from "./run";
+import type { Run } from "./run";
 import { UNLISTED, unlistTitles } from "./titles";
 
-const TITLES_PER_STEP = 500;
+const TITLES_PER_STEP = 100;
 
 /** With any of these, the export may list more than could be read from it. */
 const DOUBTS: ProblemCode[] = ["damaged_record", "bad_barcode", "holdings_not_found"];
@@ -53,7 +51,7 @@ async function planRemoval(run: Run, db: Db, after: number) {
 }
 
 function remove(run: Run, after: number) {
-  return inTransaction(run.library, async (scope) => {
+  return run.pace.write(async (scope) => {
     const plan = await planRemoval(run, scope.db, after);
     await inChunks(
       plan.copies.map(({ barcode }) => barcode),
@@ -84,7 +82,6 @@ export async function removeUnlisted(run: Run) {
     let plan = await planRemoval(run, run.library.store.db, after);
     if (!run.dryRun && (plan.copies.length || plan.serials.length)) {
       plan = await remove(run, after);
-      await setTimeout(GAP_MS);
     }
     report.copyChanges.removed += plan.copies.length;
     report.itemChanges.removed += plan.serials.length;

@@ -3,6 +3,7 @@ import type { PreparedTitle } from "../reading/prepare";
 import type { ExportedCopy } from "../records";
 import type { Report } from "../Report";
 import type { FirstSeen } from "./FirstSeen";
+import type { Pace } from "./Pace";
 
 /** A record that is fit to be mirrored, without the barcodes that earlier records took. */
 export interface Incoming {
@@ -16,6 +17,7 @@ export interface Incoming {
 /** What one import knows as it goes through a file. */
 export interface Run {
   library: Library;
+  pace: Pace;
   dryRun: boolean;
   report: Report;
   /** Items up to this serial number were there before the import began. */
@@ -39,6 +41,3 @@ export interface Run {
 }
 
 export const isUndecided = (serial = 0) => serial < 0;
-
-/** Between transactions with no other work between them, so that a waiting server gets its turn. */
-export const GAP_MS = 15;

@@ -17,7 +17,7 @@ export interface Batch {
   problems: Problem[];
 }
 
-/** Titles and copies in one transaction: under a tenth of a second of holding the lock. */
+/** Titles and copies in one transaction of an idle library: under a tenth of a second of holding the lock. */
 const ROWS_PER_BATCH = 3000;
 const BYTES_PER_BATCH = 4_000_000;
 

@@ -7,10 +7,10 @@ import {
   type Progress,
 } from "../../catalogue/importCatalogue";
 import { DEFAULT_HOLDINGS, HOLDINGS_PRESETS } from "../../catalogue/marc/holdingsLayouts";
-import { ImportRefusal } from "../../catalogue/problems";
 import { reportText } from "../../catalogue/reportText";
 import { systemClock } from "../../config/clock";
 import { databaseFile, openStore, type StoreLocation } from "../../models/openStore";
+import { withLocation } from "../options";
 
 type Options = StoreLocation & ImportOptions & { json?: boolean };
 
@@ -37,11 +37,9 @@ async function runImport(file: string, options: Options) {
   }
 }
 
-export const importCommand = new Command("import")
+export const importCommand = withLocation(new Command("import"))
   .description("mirror a catalogue export (MARC 21, MARCXML or CSV), also while the server runs")
   .argument("<file>", "the export")
-  .option("--data <dir>", "the library's data folder")
-  .option("--database-url <url>", "a PostgreSQL database to use instead of SQLite")
   .option(
     "--holdings <name>",
     `where MARC records keep copies: ${[...HOLDINGS_PRESETS.keys()].join(", ")}, or a mapping file`,
@@ -51,13 +49,8 @@ export const importCommand = new Command("import")
   .option("--remove-unlisted", "take the file as a full export, and remove what it does not list")
   .option("--dry-run", "report what would happen, and change nothing")
   .option("--json", "print the report as JSON")
-  .action(async (file: string, options: Options, command: Command) => {
-    if (!options.data && !options.databaseUrl)
-      command.error("Say where the library is, with --data or --database-url.");
-    const report = await runImport(file, options).catch((error: unknown) => {
-      if (error instanceof ImportRefusal) command.error(error.message);
-      throw error;
-    });
+  .action(async (file: string, options: Options) => {
+    const report = await runImport(file, options);
     console.log(
       options.json ? JSON.stringify(report) : reportText(report, options.dryRun ?? false),
     );

@@ -26,8 +26,6 @@ export const postgresIndex: TextIndex = {
     await sql`create index listings_rank on listings (rank)`.execute(db);
   },
 
-  prepareImport: async () => undefined,
-
   // The generated column follows `listings` by itself.
   replace: async () => undefined,
 

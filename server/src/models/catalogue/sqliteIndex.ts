@@ -11,7 +11,7 @@ const FTS5: MatchSyntax = {
 };
 
 /** Pages merged in one step of compacting, during which no one else can write. */
-const PAGES_PER_STEP = 500;
+const PAGES_PER_STEP = 150;
 
 /** FTS5 writes out a segment whenever a row id is lower than the one before it. */
 const inRankOrder = (titles: IndexedTitle[]) =>
@@ -31,13 +31,6 @@ export const sqliteIndex: TextIndex = {
       tokens, content='', columnsize=0, detail=none, tokenize='ascii', prefix='3 4')`.execute(db);
     await sql`insert into words(words, rank) values ('automerge', 8)`.execute(db);
     await sql`insert into words(words, rank) values ('hashsize', 8000000)`.execute(db);
-  },
-
-  async prepareImport(db) {
-    await sql`pragma cache_size = -48000`.execute(db);
-    // A statement of many rows keeps a journal, and index pages recur from batch to batch.
-    await sql`pragma temp_store = memory`.execute(db);
-    await sql`pragma wal_autocheckpoint = 20000`.execute(db);
   },
 
   async replace(db, removed, added) {

@@ -28,8 +28,6 @@ export interface Lookup {
 /** The one part of the catalogue that each database engine does in its own way. */
 export interface TextIndex {
   create(db: Db): Promise<void>;
-  /** Tunes the connection for writing much. */
-  prepareImport(db: Db): Promise<void>;
   /** Called in the transaction that makes the same change to `listings`. */
   replace(db: Db, removed: IndexedTitle[], added: IndexedTitle[]): Promise<void>;
   /** One short step of tidying after an import; false when nothing is left to do. */

@@ -1,10 +1,11 @@
 import {
   isOverdue,
+  metresBetween,
+  type Position,
   type BorrowRefusal,
   type CopyStatus,
   type Settings,
 } from "@library-patron/contract";
-import { metresBetween, type Position } from "./distance";
 
 type Verdict = BorrowRefusal | undefined;
 

@@ -1,13 +1,13 @@
 import {
   DAY,
   deskCalls,
+  EARTH_RADIUS_METRES,
   itemCalls,
   loanCalls,
   patronCalls,
   settingsCalls,
 } from "@library-patron/contract";
 import { describe, expect, test } from "vitest";
-import { EARTH_RADIUS_METRES } from "../../rules/distance";
 import { IN_LIBRARY } from "../../testing/person";
 import { testLibrary } from "../../testing/testLibrary";
 

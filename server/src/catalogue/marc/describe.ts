@@ -41,7 +41,8 @@ const inOriginalScript = (record: MarcRecord): MarcRecord => ({
 
 function formatOf(record: MarcRecord, fixed: string): ItemFormat {
   const [type = " ", level = " "] = record.leader.slice(6, 8);
-  if ("cdefgijkor".includes(type)) return "media";
+  const medium = firstValue(fieldOf(record, "245"), "h");
+  if ("cdefgijkor".includes(type) || /recording|motion picture/i.test(medium)) return "media";
   if (level === "s" || level === "b") return "journal";
   const online =
     fieldsOf(record, "007").some(({ text }) => text.startsWith("cr")) ||
@@ -50,8 +51,7 @@ function formatOf(record: MarcRecord, fixed: string): ItemFormat {
   if (online) return "ebook";
   if (type === "m") return "media";
   const electronic =
-    /[sq]/.test(fixed.charAt(23)) ||
-    /electronic|computer file|e-?book/i.test(firstValue(fieldOf(record, "245"), "h"));
+    /[sq]/.test(fixed.charAt(23)) || /electronic|computer file|e-?book/i.test(medium);
   return electronic ? "ebook" : "book";
 }
 

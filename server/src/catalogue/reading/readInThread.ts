@@ -13,7 +13,7 @@ const BATCHES_AHEAD = 3;
 
 const ENTRY = import.meta.url.endsWith(".ts") ? "threadFromSource.js" : "readerThread.js";
 /** Left to itself, V8 lets garbage pile up in proportion to the machine's memory. */
-const resourceLimits = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 };
+const resourceLimits = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 };
 
 /** `readBatches` on another core, a few batches ahead of the database. */
 export async function* readInThread(reading: Reading): AsyncGenerator<Batch> {

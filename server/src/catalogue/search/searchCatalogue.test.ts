@@ -62,6 +62,25 @@ it("knows an exact title with or without its article", async () => {
   expect((await titles("to be or not to be"))[0]).toBe("To be or not to be");
 });
 
+it("completes a prefix of any length, to few words or to many", async () => {
+  const { search } = await catalogueOf(
+    "Histo",
+    "Historia",
+    ...Array.from({ length: 40 }, (_, i) => `History${i}`),
+  );
+  const totals = {
+    h: 42,
+    hist: 42,
+    histo: 42,
+    histori: 1,
+    history3: 11,
+    history39: 1,
+    history40: 0,
+  };
+  for (const [query, total] of Object.entries(totals))
+    expect((await search(query)).total, query).toBe(total);
+});
+
 it("tells C, C++ and C# apart", async () => {
   const { titles } = await catalogueOf("Learn C++ now", "Learn C# now", "Learn C now");
   expect(await titles("c++")).toEqual(["Learn C++ now"]);

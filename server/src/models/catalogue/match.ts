@@ -1,4 +1,7 @@
-/** A condition on a title's tokens. Tokens hold only letters, digits and marks. */
+/**
+ * A condition on a title's tokens, which hold only letters, digits and marks.
+ * A `prefix` is there to find longer tokens; whether it also finds itself is left to the engine.
+ */
 export type Match =
   | { token: string; prefix?: boolean }
   | { all: Match[] }
@@ -10,6 +13,13 @@ export interface MatchSyntax {
   and: string;
   or: string;
   except: string;
+}
+
+export function prefixesIn(match: Match): string[] {
+  if ("token" in match) return match.prefix ? [match.token] : [];
+  const parts =
+    "all" in match ? match.all : "any" in match ? match.any : [match.match, match.except];
+  return parts.flatMap(prefixesIn);
 }
 
 export function writeMatch(match: Match, syntax: MatchSyntax): string {

@@ -1,14 +1,7 @@
 import { sql } from "kysely";
 import type { Db } from "../store";
-import { type MatchSyntax, writeMatch } from "./match";
+import { fts5Query, PREFIX_LENGTHS } from "./fts5Query";
 import { type IndexedTitle, narrowedBy, type TextIndex } from "./textIndex";
-
-const FTS5: MatchSyntax = {
-  token: (token, prefix) => `"${token}"${prefix ? "*" : ""}`,
-  and: " AND ",
-  or: " OR ",
-  except: " NOT ",
-};
 
 /** Pages merged in one step of compacting, during which no one else can write. */
 const PAGES_PER_STEP = 150;
@@ -26,9 +19,12 @@ async function totalChanges(db: Db) {
 
 export const sqliteIndex: TextIndex = {
   async create(db) {
-    // Only which title has which token is kept. Prefixes count the token's first letter too.
+    // Only which title has which token is kept.
     await sql`create virtual table words using fts5(
-      tokens, content='', columnsize=0, detail=none, tokenize='ascii', prefix='3 4')`.execute(db);
+      tokens, content='', columnsize=0, detail=none, tokenize='ascii', prefix=${sql.lit(PREFIX_LENGTHS.join(" "))})`.execute(
+      db,
+    );
+    await sql`create virtual table vocabulary using fts5vocab(words, instance)`.execute(db);
     await sql`insert into words(words, rank) values ('automerge', 8)`.execute(db);
     await sql`insert into words(words, rank) values ('hashsize', 8000000)`.execute(db);
   },
@@ -55,7 +51,7 @@ export const sqliteIndex: TextIndex = {
     const { rows } = await sql<{ ranks: string | null; count: number }>`
       select group_concat(found) as ranks, count(*) as count from (
         select words.rowid as found from words
-        where words match ${writeMatch(match, FTS5)} and words.rowid > cast(${after} as integer)
+        where words match ${await fts5Query(db, match)} and words.rowid > cast(${after} as integer)
           and ${narrowedBy(sql`words.rowid`, narrowing)}
         order by words.rowid limit ${countUpTo})`.execute(db);
     return {

@@ -18,29 +18,12 @@ import {
   type TitledReservation,
 } from "../circulation/reservations";
 import type { Scope } from "../library";
-
-const PATRON = [
-  "users.id as patronId",
-  "users.name as patronName",
-  "users.email as patronEmail",
-] as const;
-
-interface PatronColumns {
-  patronId: string;
-  patronName: string;
-  patronEmail: string;
-}
-
-const patronOf = (row: PatronColumns) => ({
-  id: row.patronId,
-  name: row.patronName,
-  email: row.patronEmail,
-});
+import { PATRON_COLUMNS, patronOf, type PatronColumns } from "./patronColumns";
 
 export const openLoansWithPatrons = (db: Db) =>
   loanQuery(db)
     .innerJoin("users", "users.id", "loans.userId")
-    .select(PATRON)
+    .select(PATRON_COLUMNS)
     .where("returnedAt", "is", null);
 
 export function deskLoanViewer(scope: Scope) {
@@ -51,7 +34,7 @@ export function deskLoanViewer(scope: Scope) {
 export const holdsWithPatrons = (db: Db) =>
   reservationQuery(db)
     .innerJoin("users", "users.id", "reservations.userId")
-    .select(PATRON)
+    .select(PATRON_COLUMNS)
     .where("reservations.copyBarcode", "is not", null);
 
 export const holdView = (row: TitledReservation & PatronColumns): Hold => ({

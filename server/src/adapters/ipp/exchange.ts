@@ -1,0 +1,68 @@
+import { createRequire } from "node:module";
+
+export type Attributes = Record<string, unknown>;
+
+interface IppMessage {
+  "operation-attributes-tag"?: Attributes;
+  "job-attributes-tag"?: Attributes | Attributes[];
+}
+export type IppReply = IppMessage & { statusCode?: string };
+
+/** The part of the package that is used; it ships no types. */
+const codec = createRequire(import.meta.url)("@sealsystems/ipp") as {
+  serialize(message: IppMessage & { version: string; operation: string; data?: Buffer }): Buffer;
+  parse(bytes: Buffer): IppReply;
+};
+
+export interface IppRequest {
+  operation: "Get-Jobs" | "Validate-Job" | "Print-Job";
+  attributes: Attributes;
+  job?: Attributes;
+  data?: Buffer;
+  timeoutMs: number;
+}
+
+/** Every job belongs to this user, so that the printer never learns who a patron is. */
+const USER_NAME = "library-patron";
+
+/** Checks a printer's address, and returns a function that makes one call to it. */
+export function ippExchange(address: string): (request: IppRequest) => Promise<IppReply> {
+  const url = URL.canParse(address) ? new URL(address) : undefined;
+  if (!url?.hostname || !/^ipps?:$/.test(url.protocol)) {
+    throw new Error("A printer's address looks like ipp://printer.example.org/ipp/print");
+  }
+  const place = `//${url.hostname}:${url.port || 631}${url.pathname}${url.search}`;
+  const login = url.username && decodeURIComponent(`${url.username}:${url.password}`);
+  const headers = {
+    "content-type": "application/ipp",
+    ...(login && { authorization: `Basic ${Buffer.from(login).toString("base64")}` }),
+  };
+
+  return async ({ operation, attributes, job, data, timeoutMs }) => {
+    const body = codec.serialize({
+      version: "1.1",
+      operation,
+      "operation-attributes-tag": {
+        "attributes-charset": "utf-8",
+        "attributes-natural-language": "en",
+        "printer-uri": url.protocol + place,
+        "requesting-user-name": USER_NAME,
+        ...attributes,
+      },
+      "job-attributes-tag": job,
+      data,
+    });
+    // The package's own client never returns from a reply that breaks off.
+    const response = await fetch(`${url.protocol === "ipps:" ? "https" : "http"}:${place}`, {
+      method: "POST",
+      headers,
+      body,
+      redirect: "error",
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    const reply = Buffer.from(await response.arrayBuffer());
+    if (!response.ok)
+      throw new Error(`The printer answered ${operation} with HTTP ${response.status}`);
+    return codec.parse(reply);
+  };
+}

@@ -14,13 +14,6 @@ export const FIX_TIMEOUT_MS = 15_000;
 // Without `maximumAge` a browser answers with any position that it remembers.
 const FRESH_AND_EXACT = { accuracy: Location.Accuracy.High, maximumAge: 0 };
 
-/** Whether the user has said no. It never asks. */
-export const isLocationDenied = (): Promise<boolean> =>
-  Location.getForegroundPermissionsAsync().then(
-    ({ status }) => status === Location.PermissionStatus.DENIED,
-    () => false,
-  );
-
 /** What stands in the way of a fix. With `ask`, the system may put its question to the user. */
 export async function locationObstacle({
   ask,

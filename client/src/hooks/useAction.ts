@@ -17,7 +17,8 @@ interface Endpoint<Given, Result> {
 }
 
 export type Outcome<Result> =
-  { ok: true; answer: Result } | { ok: false; failure: Failure; message: string };
+  | { ok: true; answer: Result }
+  | { ok: false; failure: Failure; message: string; retry?: () => Promise<Outcome<Result>> };
 
 interface Options<Given, Result> {
   /** Also called when a Retry succeeds, so follow-up work belongs here. */
@@ -67,11 +68,11 @@ export function useAction<Given, Result>(
   function fail(failure: Failure, intent: Intent<Given>): Outcome<Result> {
     const { textOf, inline, onFailure } = latest.current;
     const message = isUnanswered(failure) ? t("common.unconfirmed") : textOf(failure);
-    const retry = isPassing(failure) ? () => void attempt(intent) : undefined;
+    const retry = isPassing(failure) ? () => attempt(intent) : undefined;
     setProblem({ failure, message, retry });
     if (!inline) toast.current = showToast(message, { tone: "bad", retry });
     onFailure?.(failure, intent.input);
-    return { ok: false, failure, message };
+    return { ok: false, failure, message, retry };
   }
 
   function attempt(intent: Intent<Given>): Promise<Outcome<Result>> {

@@ -1,5 +1,6 @@
 import * as account from "./account";
 import * as bookings from "./bookings";
+import * as borrow from "./borrow";
 import * as common from "./common";
 import * as conditions from "./conditions";
 import * as consultations from "./consultations";
@@ -9,6 +10,7 @@ import * as events from "./events";
 import * as fields from "./fields";
 import * as floors from "./floors";
 import * as home from "./home";
+import * as item from "./item";
 import * as links from "./links";
 import * as loanRefusals from "./loanRefusals";
 import * as loans from "./loans";
@@ -17,17 +19,20 @@ import * as more from "./more";
 import * as notices from "./notices";
 import * as printing from "./printing";
 import * as requests from "./requests";
+import * as reservations from "./reservations";
 import * as scanner from "./scanner";
 import * as search from "./search";
 
 /** Each topic's texts stand under its name: `t("loans.renew")`. */
 export const TOPICS = {
+  borrow,
   common,
   fields,
   account,
   more,
   notices,
   home,
+  reservations,
   scanner,
   search,
   loanRefusals,
@@ -39,6 +44,7 @@ export const TOPICS = {
   events,
   requests,
   printing,
+  item,
   links,
   messages,
   conditions,

@@ -23,6 +23,8 @@ interface Props<Data, Row> {
   header?: ReactNode;
   footer?: ReactNode;
   width?: ColumnWidth;
+  /** When this changes, the list starts again at its top. */
+  listKey?: string;
 }
 
 /** A screen that is one long list, with its loading, empty, error, refresh and next-page states. */
@@ -36,6 +38,7 @@ export function QueryList<Data, Row = ResultIn<Data>>({
   header,
   footer,
   width,
+  listKey,
 }: Props<Data, Row>) {
   const refreshControl = useReloading(query);
   const data = shownData(query);
@@ -47,6 +50,7 @@ export function QueryList<Data, Row = ResultIn<Data>>({
       <RefreshBar active={data !== undefined && query.isFetching} />
       {pinned ? <View className={`gap-3 pb-1 pt-2 ${inColumn}`}>{pinned}</View> : null}
       <FlashList
+        key={listKey}
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View className={`pt-3 ${inColumn}`}>{renderRow(item)}</View>}

@@ -1,0 +1,91 @@
+import type { Loan } from "@library-patron/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Screen } from "../../components/frames/Screen";
+import { ActionMessage } from "../../components/status/ActionMessage";
+import { AppText } from "../../components/text/AppText";
+import { Scanner } from "../../device/camera/Scanner";
+import { useAppNavigation, useParams } from "../../routes/navigation";
+import { homeApi } from "../../services/home";
+import { loansApi } from "../../services/loans";
+import { BarcodeEntry } from "./BarcodeEntry";
+import { DemoLabel } from "./DemoLabel";
+import { LimitWarning } from "./LimitWarning";
+import { LocationStatus } from "./LocationStatus";
+import { Receipt } from "./Receipt";
+import { useCheckout } from "./useCheckout";
+import { useWhereabouts } from "./useWhereabouts";
+
+/** In these states no scan could succeed. While asking, the camera's question waits its turn. */
+const NO_SCANNING = ["asking", "denied", "servicesOff", "approximate"];
+
+export function SelfCheckout() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const itemId = useParams<"Borrow">()?.itemId;
+  const item = loansApi.useItemQuery(
+    { params: { id: itemId ?? "" } },
+    { skip: !itemId },
+  ).currentData;
+  const demo = Boolean(homeApi.useHealthQuery().data?.demo);
+  const { whereabouts, locate } = useWhereabouts();
+  const [barcode, setBarcode] = useState("");
+  const [receipt, setReceipt] = useState<Loan>();
+  const checkout = useCheckout({
+    expectedItemId: itemId,
+    locate,
+    onBorrowed(loan) {
+      Keyboard.dismiss();
+      setBarcode("");
+      setReceipt(loan);
+      navigation.setParams({ itemId: undefined });
+    },
+  });
+
+  // What was scanned stays in the field, so that a failed try needs no second scan.
+  function borrow(scanned: string) {
+    setBarcode(scanned);
+    checkout.borrow(scanned);
+  }
+
+  return (
+    <Screen>
+      {item && (
+        <AppText variant="label" numberOfLines={2}>
+          {item.title}
+        </AppText>
+      )}
+      <LocationStatus
+        whereabouts={whereabouts}
+        demo={demo}
+        onRetry={() => {
+          checkout.reset();
+          void locate();
+        }}
+      />
+      {!NO_SCANNING.includes(whereabouts.state) && (
+        <>
+          <Scanner
+            hint={t("borrow.scanHint")}
+            paused={checkout.disabled || Boolean(receipt)}
+            onScan={borrow}
+          />
+          {checkout.message ? <ActionMessage action={checkout} /> : !receipt && <LimitWarning />}
+          <BarcodeEntry value={barcode} onChange={setBarcode} action={checkout} onSubmit={borrow} />
+          {demo && <DemoLabel item={item} disabled={checkout.disabled} onPick={borrow} />}
+        </>
+      )}
+      {receipt && (
+        <Receipt
+          loan={receipt}
+          onScanAnother={() => setReceipt(undefined)}
+          onDone={() => {
+            setReceipt(undefined);
+            navigation.goBack();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+/** What a loan, a reservation and a search result all say about their title. */
+export interface Titled {
+  itemId: string;
+  title: string;
+  authors: string[];
+  volume?: string | null;
+}
+
+/** Catalogue names hold commas, as in "Austen, Jane", so authors are parted by semicolons. */
+export const bylineOf = ({ authors, volume }: Titled): string =>
+  [volume, authors.join("; ")].filter(Boolean).join(" · ");

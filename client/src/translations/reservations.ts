@@ -1,0 +1,71 @@
+export const en = {
+  title: "Reservation",
+  empty: "No reservations",
+  emptyText: "When every copy of a title is out, reserve it and we will hold the next one for you.",
+  reserve: "Reserve",
+  placed: "Reserved. You are number {{position}} in the queue.",
+  statuses: {
+    waiting: "Number {{position}} in the queue",
+    ready: "Ready to collect",
+    collected: "Collected",
+    cancelled: "Cancelled",
+    expired: "Pickup expired",
+  },
+  since: "Reserved on {{when}}",
+  placedAt: "Reserved",
+  position: "Your place in the queue",
+  whatNext_one: "You will get a notice when a copy is ready, and have {{count}} day to collect it.",
+  whatNext_other:
+    "You will get a notice when a copy is ready, and have {{count}} days to collect it.",
+  collectBy: "Collect by {{when}}",
+  codeAt: "Code {{code}} · {{place}}",
+  pickupCode: "Pickup code: look for it on the label",
+  deadline: "Collect by",
+  place: "Where",
+  holdShelf: "The hold shelf",
+  expiredText:
+    "The copy was not collected in time. You can borrow or reserve the title again from the catalogue.",
+  cancel: "Cancel reservation",
+  cancelQuestion: "Cancel this reservation?",
+  cancelWaiting: "You will lose your place in the queue for “{{title}}”.",
+  cancelReady: "The copy of “{{title}}” that is held for you will be released.",
+  keep: "Keep it",
+  cancelled: "Reservation cancelled",
+};
+
+export const de: typeof en = {
+  title: "Vormerkung",
+  empty: "Keine Vormerkungen",
+  emptyText:
+    "Sind alle Exemplare verliehen, merken Sie den Titel vor, und wir legen das nächste für Sie zurück.",
+  reserve: "Vormerken",
+  placed: "Vorgemerkt. Sie sind auf Platz {{position}} der Warteliste.",
+  statuses: {
+    waiting: "Platz {{position}} der Warteliste",
+    ready: "Abholbereit",
+    collected: "Abgeholt",
+    cancelled: "Storniert",
+    expired: "Abholfrist abgelaufen",
+  },
+  since: "Vorgemerkt am {{when}}",
+  placedAt: "Vorgemerkt",
+  position: "Ihr Platz auf der Warteliste",
+  whatNext_one:
+    "Sie erhalten eine Mitteilung, sobald ein Exemplar bereitliegt, und haben {{count}} Tag zum Abholen.",
+  whatNext_other:
+    "Sie erhalten eine Mitteilung, sobald ein Exemplar bereitliegt, und haben {{count}} Tage zum Abholen.",
+  collectBy: "Abholen bis {{when}}",
+  codeAt: "Code {{code}} · {{place}}",
+  pickupCode: "Abholcode: Er steht auf dem Zettel",
+  deadline: "Abholen bis",
+  place: "Wo",
+  holdShelf: "Das Abholregal",
+  expiredText:
+    "Das Exemplar wurde nicht rechtzeitig abgeholt. Im Katalog können Sie den Titel erneut ausleihen oder vormerken.",
+  cancel: "Vormerkung stornieren",
+  cancelQuestion: "Diese Vormerkung stornieren?",
+  cancelWaiting: "Sie verlieren Ihren Platz auf der Warteliste für „{{title}}“.",
+  cancelReady: "Das für Sie zurückgelegte Exemplar von „{{title}}“ wird freigegeben.",
+  keep: "Behalten",
+  cancelled: "Vormerkung storniert",
+};

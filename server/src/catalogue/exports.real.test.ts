@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { parse } from "csv-parse/sync";
 import { expect, it } from "vitest";
+import { recordsIn } from "./testing/files";
 import { testCatalogue } from "./testing/testCatalogue";
 
 const exportFile = (name: string) =>
@@ -81,6 +82,25 @@ it.each([
   expect((await search(query)).results).toContainEqual(expect.objectContaining(sample));
   const again = await importFile(exportFile(name), { holdings, removeUnlisted: true });
   expect(again).toMatchObject({ items, copies, itemChanges: NOTHING, copyChanges: NOTHING });
+});
+
+it.each([
+  ["uva-2000.mrc", { book: 1909, journal: 59, media: 31, ebook: 1 }],
+  ["evergreen-ebooks.mrc", { ebook: 14, book: 23, journal: 5 }],
+  // Record 173 has no type in its leader, and counts as a book.
+  ["koha-952.mrc", { book: 85, journal: 93, media: 1 }],
+])("tells the formats in %s", async (name, expected) => {
+  const counts: Record<string, number> = {};
+  for (const { description } of await recordsIn(exportFile(name))) {
+    counts[description!.format] = (counts[description!.format] ?? 0) + 1;
+  }
+  expect(counts).toEqual(expected);
+});
+
+it("reads the same titles from MARC 21 and from MARCXML", async () => {
+  expect(await recordsIn(exportFile("traject-multiscript.xml"))).toEqual(
+    await recordsIn(exportFile("traject-multiscript.mrc")),
+  );
 });
 
 it("has a typed title among the first three, 99 times in 100", async () => {

@@ -1,6 +1,8 @@
+import { truncateSync } from "node:fs";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { THREADED_FROM_BYTES } from "./importCatalogue";
+import { MAX_FILE_BYTES } from "./limits";
 import { reportText } from "./reportText";
 import { fileWith } from "./testing/files";
 import { iso2709Of } from "./testing/marcWriter";
@@ -150,6 +152,21 @@ it("reads a large file in a thread, with the same results and refusals", async (
   await importFile(fileWith(record("Emma")));
   expect(await titles("")).toEqual(["Emma"]);
   await expect(importFile(fileWith(padding))).rejects.toThrow("no catalogue");
+});
+
+it("does not import a file double when two imports overlap", async () => {
+  const { importFile, titles } = await testCatalogue();
+  const file = fileWith("title\nEmma\n");
+  await Promise.allSettled([importFile(file), importFile(file)]);
+  expect(await titles("")).toEqual(["Emma"]);
+});
+
+it("refuses a file past the size limit without reading it", async () => {
+  const { importFile } = await testCatalogue();
+  const file = fileWith("title\n");
+  // Sparse, so it takes no room.
+  truncateSync(file, MAX_FILE_BYTES + 1);
+  await expect(importFile(file)).rejects.toThrow("larger than the limit");
 });
 
 describe("removing what an export no longer lists", () => {

@@ -33,6 +33,7 @@ export function titleOf(field: Field): string {
       const stop = /[.?!]$/.test(title) ? " " : ". ";
       title += (title && ("np".includes(code) ? stop : mark)) + text;
     }
+    if (title.length > MAX_TITLE_LENGTH) break;
     previous = value;
   }
   return clip(title, MAX_TITLE_LENGTH)

@@ -1,5 +1,8 @@
-import { deskCalls } from "@library-patron/contract";
+import { deskCalls, checkInCalls, loanCalls, reservationCalls } from "@library-patron/contract";
+import fc from "fast-check";
 import { expect, it } from "vitest";
+import { brokenInvariants } from "../../testing/invariants";
+import { IN_LIBRARY } from "../../testing/person";
 import type { ImportOptions } from "../importCatalogue";
 import { testCatalogue } from "../testing/testCatalogue";
 
@@ -75,4 +78,40 @@ it("reports a queue whose last copy has gone, and keeps its title", async () => 
   await ann.reserve("1");
   expect(await mirror(["2,Dune,B"], { removeUnlisted: true })).toEqual(["empty_queue"]);
   expect(await titles("emma")).toEqual(["Emma"]);
+});
+
+it("keeps circulation's invariants through any mix of imports, loans and reservations", async () => {
+  const { mirror, ann, bob, staff, library, patron } = await libraryWith("1,Emma,A", "2,Dune,B");
+  const anyone = fc.constantFrom(ann, bob, await patron());
+  const barcode = fc.constantFrom("A", "B", "C");
+  const volume = fc.constantFrom("", "", "v. 2");
+  const row = fc.tuple(
+    fc.constantFrom("1,Emma", "2,Dune"),
+    barcode,
+    fc.constantFrom("", "", "missing"),
+    volume,
+    fc.constantFrom("", "", "no"),
+  );
+  const step = fc.oneof(
+    fc.tuple(fc.array(row.map(String), { maxLength: 4 }), fc.boolean()).map(
+      ([rows, removeUnlisted]) =>
+        () =>
+          mirror(rows, { removeUnlisted }),
+    ),
+    fc.tuple(anyone, barcode).map(
+      ([who, barcode]) =>
+        () =>
+          who.send(loanCalls.borrow, { body: { barcode, ...IN_LIBRARY } }),
+    ),
+    fc.tuple(anyone, fc.constantFrom("1", "2"), volume).map(
+      ([who, itemId, volume]) =>
+        () =>
+          who.send(reservationCalls.place, { body: { itemId, volume: volume || undefined } }),
+    ),
+    barcode.map((barcode) => () => staff.send(checkInCalls.checkIn, { body: { barcode } })),
+  );
+  for (const takeStep of fc.sample(step, { seed: 6, numRuns: 500 })) {
+    await takeStep();
+    expect(await brokenInvariants(library.store)).toEqual([]);
+  }
 });

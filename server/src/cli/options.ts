@@ -1,8 +1,7 @@
 import { InvalidArgumentError, Option, type Command } from "commander";
 import type { StoreLocation } from "../models/openStore";
 import { LOG_LEVELS } from "../routes/http/logging";
-
-export const LOOPBACK = "127.0.0.1";
+import { LOOPBACK } from "./addresses";
 
 function parsePort(value: string): number {
   if (/^\d{1,5}$/.test(value) && Number(value) <= 65_535) return Number(value);

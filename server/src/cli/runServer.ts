@@ -2,12 +2,14 @@ import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import type { FastifyInstance } from "fastify";
+import { startSip2 } from "../adapters/sip2/listener";
 import { WEB_BUILD } from "../config/paths";
 import type { Library } from "../controllers/library";
 import type { Job } from "../jobs/job";
 import { JOBS, startJobs } from "../jobs/scheduler";
 import { buildApp, type AppOptions } from "../routes/http/app";
 import { logTo, type LogLevel } from "../routes/http/logging";
+import { LOOPBACK, webAddress } from "./addresses";
 
 export interface ListenOptions {
   host: string;
@@ -33,12 +35,9 @@ async function drain(app: FastifyInstance) {
   clearTimeout(deadline);
 }
 
-export const webAddress = (host: string, port: number) =>
-  `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
-
 /** Serves a library until SIGINT or SIGTERM, prints where, and returns the HTTP port. */
 export async function runServer(library: Library, options: ListenOptions, flavour: Flavour) {
-  const { host, trustProxy, allowOrigin } = options;
+  const { host, sip2Host = LOOPBACK, sip2Port, trustProxy, allowOrigin } = options;
   const hasWebBuild = existsSync(join(WEB_BUILD, "index.html"));
   const app = await buildApp(library, {
     ...flavour,
@@ -48,6 +47,15 @@ export async function runServer(library: Library, options: ListenOptions, flavou
   });
   if (!hasWebBuild) app.log.warn("Serving the API alone; `npm run build` makes the web app");
 
+  // HTTP comes last, so that /health answers only when everything else does.
+  const sip2 =
+    sip2Port === undefined
+      ? undefined
+      : await startSip2(library, {
+          host: sip2Host,
+          port: sip2Port,
+          onError: (err) => app.log.error({ err }, "A SIP2 message failed"),
+        });
   await app.listen({ host, port: options.port });
   const stopJobs = startJobs(library, (err, job) => app.log.error({ err, job }, "A job failed"), [
     ...JOBS,
@@ -57,7 +65,7 @@ export async function runServer(library: Library, options: ListenOptions, flavou
   let stopping: Promise<void> | undefined;
   const stop = async (signal: string) => {
     app.log.info({ signal }, "Stopping");
-    await Promise.all([drain(app), stopJobs()]);
+    await Promise.all([drain(app), sip2?.close(), stopJobs()]);
     await library.store.close();
     process.exit(0);
   };
@@ -66,6 +74,7 @@ export async function runServer(library: Library, options: ListenOptions, flavou
 
   const { port } = app.server.address() as AddressInfo;
   const lines = [`Listening on ${webAddress(host, port)}`];
+  if (sip2) lines.push(`SIP2 on ${sip2Host}:${sip2.port}`);
   console.log(lines.join("\n"));
   return port;
 }

@@ -1,8 +1,16 @@
 import { Command } from "commander";
+import { ippPrinter } from "../../adapters/ippPrinter";
 import { systemClock } from "../../config/clock";
 import { isDemoFolder } from "../../demo/folder";
 import { openStore, type StoreLocation } from "../../models/openStore";
-import { hostOption, logLevelOption, originOption, portOption, withLocation } from "../options";
+import {
+  hostOption,
+  logLevelOption,
+  originOption,
+  portOption,
+  urlOption,
+  withLocation,
+} from "../options";
 import { runServer, type ListenOptions } from "../runServer";
 
 type Options = StoreLocation & ListenOptions & { roomControllerUrl?: string; printerUrl?: string };
@@ -16,15 +24,19 @@ export const serveCommand = withLocation(new Command("serve"))
     "proxies whose X-Forwarded-For is believed: addresses or ranges, separated by commas",
   )
   .addOption(originOption())
+  .addOption(portOption("--sip2-port", "answer drop points over SIP2 on this port"))
+  .addOption(hostOption("--sip2-host", "the address for SIP2, which is not encrypted"))
+  .addOption(urlOption("--printer-url", "the IPP printer", ["ipp", "ipps", "http", "https"]))
   .addOption(logLevelOption("info"))
   .action(async (options: Options) => {
-    const { data, databaseUrl } = options;
+    const { data, databaseUrl, printerUrl } = options;
     if (data && !databaseUrl && isDemoFolder(data)) {
       throw new Error(`${data} holds a demo, whose passwords are public. Choose another folder.`);
     }
     const library = {
       store: await openStore(options),
       clock: systemClock,
+      printer: printerUrl ? ippPrinter(printerUrl) : undefined,
     };
     await runServer(library, options, { rateLimits: true });
   });

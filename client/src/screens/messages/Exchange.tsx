@@ -1,0 +1,36 @@
+import type { InboxMessage, PatronMessage } from "@library-patron/contract";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useFormat } from "../../hooks/useFormat";
+import { Bubble } from "./Bubble";
+import { senderOf } from "./senderOf";
+
+interface Props {
+  message: PatronMessage | InboxMessage;
+  /** Stands where the reply will be. */
+  unanswered: ReactNode;
+}
+
+/** A message and its reply, as the patron or, in the inbox, as staff see them. */
+export function Exchange({ message, unanswered }: Props) {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const inInbox = "patron" in message;
+  const sender = inInbox ? senderOf(message) : t("messages.you");
+  const { body, reply, createdAt, repliedAt } = message;
+  return (
+    <View className="gap-2 pb-2">
+      <Bubble text={body} caption={`${sender} · ${dateTime(createdAt)}`} own={!inInbox} />
+      {reply && repliedAt ? (
+        <Bubble
+          text={reply}
+          caption={`${t("messages.library")} · ${dateTime(repliedAt)}`}
+          own={inInbox}
+        />
+      ) : (
+        <View className="self-end">{unanswered}</View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { Section } from "../../components/cards/Section";
+import { resultsOf } from "../../components/frames/query";
+import { QueryList } from "../../components/frames/QueryList";
+import { useParams } from "../../routes/navigation";
+import { requestsApi } from "../../services/requests";
+import { RequestCard } from "./RequestCard";
+import { RequestForm } from "./RequestForm";
+
+export function RequestsScreen() {
+  const { t } = useTranslation();
+  const title = useParams<"Requests">()?.title;
+  return (
+    <QueryList
+      query={requestsApi.useOwnRequestsInfiniteQuery()}
+      rowsOf={resultsOf}
+      keyOf={({ id }) => id}
+      renderRow={(request) => <RequestCard request={request} />}
+      header={
+        <>
+          <RequestForm key={title} sought={title} />
+          <Section title={t("requests.yours")}>{null}</Section>
+        </>
+      }
+      empty={{ icon: "library-add", title: t("requests.none"), text: t("requests.noneText") }}
+    />
+  );
+}

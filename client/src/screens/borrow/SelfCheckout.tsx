@@ -49,6 +49,12 @@ export function SelfCheckout() {
     checkout.borrow(scanned);
   }
 
+  function tryAgain() {
+    if (checkout.failure?.code === "outside_library" && barcode) return checkout.borrow(barcode);
+    checkout.reset();
+    void locate();
+  }
+
   return (
     <Screen>
       {item && (
@@ -59,10 +65,7 @@ export function SelfCheckout() {
       <LocationStatus
         whereabouts={whereabouts}
         demo={demo}
-        onRetry={() => {
-          checkout.reset();
-          void locate();
-        }}
+        onRetry={tryAgain}
       />
       {!NO_SCANNING.includes(whereabouts.state) && (
         <>

@@ -1,6 +1,16 @@
 import { DAY, settingsCalls } from "@library-patron/contract";
 import { expect, test } from "vitest";
-import { button, card, field, gone, IN_LIBRARY, inspect, openApp, see, startLibrary } from "./support";
+import {
+  button,
+  card,
+  field,
+  gone,
+  IN_LIBRARY,
+  inspect,
+  openApp,
+  see,
+  startLibrary,
+} from "./support";
 import { cameraShowing } from "./support/camera";
 import { seeAlert, SHELF, typeBarcode } from "./support/shelf";
 
@@ -78,7 +88,12 @@ test("a rough position changes the advice but not the verdict, and each try take
 });
 
 test("a title in volumes is borrowed or reserved one volume at a time", async () => {
-  const set = { record_id: "set", title: "In Search of Lost Time", authors: "Proust, Marcel", shelf_mark: "843 PRO" };
+  const set = {
+    record_id: "set",
+    title: "In Search of Lost Time",
+    authors: "Proust, Marcel",
+    shelf_mark: "843 PRO",
+  };
   const library = await startLibrary({
     catalogue: [
       { ...set, barcode: "P1", volume: "v. 1" },
@@ -89,7 +104,10 @@ test("a title in volumes is borrowed or reserved one volume at a time", async ()
   const patron = await library.patron();
   await (await library.patron()).borrow("P2");
   const page = await openApp(library, { as: patron, path: "/items/1", geolocation: IN_LIBRARY });
-  const offered = () => button(page, /^(Borrow|Reserve)$/).allInnerTexts().then((texts) => texts.map((text) => text.replace(/\W/g, "")));
+  const offered = () =>
+    button(page, /^(Borrow|Reserve)$/)
+      .allInnerTexts()
+      .then((texts) => texts.map((text) => text.replace(/\W/g, "")));
   await expect.poll(offered).toEqual(["Borrow"]);
   await page.getByRole("tab", { name: "v. 3" }).click();
   await expect.poll(offered).toEqual([]);

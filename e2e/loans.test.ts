@@ -18,10 +18,14 @@ async function patronWith(...barcodes: string[]) {
 
 /** Lets the server carry out the next matching call, and loses its reply. */
 const dropReply = (page: Page, url: string) =>
-  page.route(url, async (route) => {
-    await route.fetch();
-    await route.abort("connectionreset");
-  }, { times: 1 });
+  page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort("connectionreset");
+    },
+    { times: 1 },
+  );
 
 test("a patron with no records sees an empty message on each tab", async () => {
   const { library, patron } = await patronWith();
@@ -73,13 +77,15 @@ test("renewing gives 21 days from now, asks when it gains little, and stops at t
 
 test("a renewal whose reply is lost, and which is retried, counts once", async () => {
   const { library, patron } = await patronWith("D1");
-  await library.advance(10 * DAY);
-  const page = await openApp(library, { as: patron, path: "/loans" });
+  await library.advance(19 * DAY);
+  const page = await openApp(library, { as: patron });
   await dropReply(page, "**/renew");
   await renewButton(page, "Dune").click();
   await seeAlert(page, "could not confirm");
+  // The reload takes the loan's card off Home, and Retry must outlive it.
+  await see(page, "Nothing due soon");
   await button(page, "Retry").click();
-  await see(page, /Renewed until Thu,? 7 Feb/);
+  await see(page, /Renewed until Sat,? 16 Feb/);
   expect(await patron.loans()).toMatchObject([{ renewCount: 1 }]);
 });
 
@@ -132,7 +138,9 @@ test("in airplane mode the saved loans show their latest state, and no action ca
   await see(page, "Offline");
   await see(card(page, "Dune"), /Due Sat,? 16 Feb/);
   await see(card(page, "Emma"), "Due in 2 days");
-  const disabled = await Promise.all((await button(page, /^(Renew|Renew all|Return)$/).all()).map((each) => each.isDisabled()));
+  const disabled = await Promise.all(
+    (await button(page, /^(Renew|Renew all|Return)$/).all()).map((each) => each.isDisabled()),
+  );
   expect(disabled).toEqual([true, true, true, true, true]);
   await inspect(page, "loans-offline");
   await tab(page, "Reservations").click();
@@ -153,7 +161,9 @@ test("Home takes at most two round trips, and shows saved loans before any reply
   const page = await openApp(library, { as: patron });
   await see(card(page, "Dune"), "Due tomorrow");
   await settle(page);
-  const calls = await page.evaluate(() => performance.getEntriesByType("resource").map(({ name }) => new URL(name).pathname));
+  const calls = await page.evaluate(() =>
+    performance.getEntriesByType("resource").map(({ name }) => new URL(name).pathname),
+  );
   expect(calls).toContain("/api/home");
   expect(calls.filter((path) => path.startsWith("/api/")).length).toBeLessThanOrEqual(2);
 
@@ -192,7 +202,9 @@ test("an item page that is open follows a renewal and a cancellation made above 
 
 test("Home leads with what is overdue, ready and due soon, in German too", async () => {
   const { library, patron, loans } = await patronWith("D1");
-  await library.staff.call(settingsCalls.change, { body: { pickupPlace: "Ground floor, by the lifts" } });
+  await library.staff.call(settingsCalls.change, {
+    body: { pickupPlace: "Ground floor, by the lifts" },
+  });
   await library.advance(4 * DAY);
   await patron.borrow("E1");
   await (await library.patron()).borrow("M1");

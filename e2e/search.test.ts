@@ -3,15 +3,27 @@ import { button, card, field, gone, inspect, openApp, see, startLibrary } from "
 import { cameraShowing } from "./support/camera";
 import { SHELF } from "./support/shelf";
 
-const essays = Array.from({ length: 45 }, (_, i) => ({ title: `Essays ${i + 1}`, year: 2000 - i, barcode: `S${i}` }));
+const essays = Array.from({ length: 45 }, (_, i) => ({
+  title: `Essays ${i + 1}`,
+  year: 2000 - i,
+  barcode: `S${i}`,
+}));
 
 test("search follows typing, filters, further pages and a scanned ISBN", async () => {
   const library = await startLibrary({
-    catalogue: [...SHELF, ...essays, { title: "Essays online", format: "ebook", online_url: "https://example.org/essays" }],
+    catalogue: [
+      ...SHELF,
+      ...essays,
+      { title: "Essays online", format: "ebook", online_url: "https://example.org/essays" },
+    ],
   });
   const patron = await library.patron();
   await patron.borrow("S1");
-  const page = await openApp(library, { as: patron, path: "/search", ...(await cameraShowing("ean13", "9780441172719")) });
+  const page = await openApp(library, {
+    as: patron,
+    path: "/search",
+    ...(await cameraShowing("ean13", "9780441172719")),
+  });
   await see(page, "What are you looking for?");
   await inspect(page, "search-start");
 
@@ -19,10 +31,12 @@ test("search follows typing, filters, further pages and a scanned ISBN", async (
   await see(page, "46 results");
   await inspect(page, "search");
   await page.mouse.move(195, 500);
-  await expect.poll(async () => {
-    await page.mouse.wheel(0, 600);
-    return card(page, "Essays 45").count();
-  }).toBe(1);
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 600);
+      return card(page, "Essays 45").count();
+    })
+    .toBe(1);
 
   await button(page, /^Filters/).click();
   await field(page, "From year").fill("2000");

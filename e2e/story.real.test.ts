@@ -2,7 +2,17 @@ import { resolve } from "node:path";
 import { DAY } from "@library-patron/contract";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
-import { button, card, field, IN_LIBRARY, inspect, openApp, see, startLibrary, tab } from "./support";
+import {
+  button,
+  card,
+  field,
+  IN_LIBRARY,
+  inspect,
+  openApp,
+  see,
+  startLibrary,
+  tab,
+} from "./support";
 import { cameraShowing } from "./support/camera";
 import { seeAlert } from "./support/shelf";
 
@@ -20,7 +30,10 @@ test("a book from a Koha export is found, borrowed, renewed, returned, and colle
   const library = await startLibrary({ catalogue: KOHA_EXPORT });
   const camera = await cameraShowing("code39", BARCODE);
 
-  const ada = await openApp(library, { ...camera, geolocation: { ...IN_LIBRARY, latitude: 52.51 } });
+  const ada = await openApp(library, {
+    ...camera,
+    geolocation: { ...IN_LIBRARY, latitude: 52.51 },
+  });
   await tab(ada, "Register").click();
   await field(ada, "E-mail").fill("ada@example.org");
   await field(ada, "Password").fill(library.password);

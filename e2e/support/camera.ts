@@ -26,7 +26,10 @@ function scanLine(symbology: Symbology, text: string): Buffer {
 }
 
 /** Options for `openApp` that give the browser a camera with this barcode in front of it. */
-export async function cameraShowing(symbology: Symbology, text: string): Promise<Pick<AppOptions, "flags" | "permissions">> {
+export async function cameraShowing(
+  symbology: Symbology,
+  text: string,
+): Promise<Pick<AppOptions, "flags" | "permissions">> {
   const file = join(await scratchFolder(), "camera.y4m");
   await writeFile(file, [
     `YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`,

@@ -14,7 +14,11 @@ const book = (title: string, authors: string, year: number, barcode: string): Ca
 
 /** Four titles of one copy each, which the import numbers from 1. */
 export const SHELF: CatalogueRow[] = [
-  { ...book("Dune", "Herbert, Frank", 1965, "D1"), isbn: "9780441172719", subjects: "Deserts|Ecology" },
+  {
+    ...book("Dune", "Herbert, Frank", 1965, "D1"),
+    isbn: "9780441172719",
+    subjects: "Deserts|Ecology",
+  },
   book("Emma", "Austen, Jane", 1815, "E1"),
   book("Middlemarch", "Eliot, George", 1871, "M1"),
   book("Beloved", "Morrison, Toni", 1987, "B1"),
@@ -28,4 +32,5 @@ export async function typeBarcode(page: Page, barcode: string): Promise<void> {
 
 export const seeAlert = (page: Page, text: string | RegExp) => see(page.getByRole("alert"), text);
 
-export const withoutApi = (page: Page) => page.route("**/api/**", (route) => route.abort("internetdisconnected"));
+export const withoutApi = (page: Page) =>
+  page.route("**/api/**", (route) => route.abort("internetdisconnected"));

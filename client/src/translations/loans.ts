@@ -31,7 +31,7 @@ export const en = {
     return_pending: "Withdraw the return to renew",
     renewal_limit: "No renewals left",
     too_overdue: "Too far overdue to renew",
-    reserved_by_others: "Can't be renewed: someone is waiting",
+    reserved_by_others: "Can't renew: someone is waiting",
     would_shorten: "Too early to renew",
   },
   renewEarly: "Renew already?",

@@ -18,7 +18,7 @@ export const en = {
   whatNext_other:
     "You will get a notice when a copy is ready, and have {{count}} days to collect it.",
   collectBy: "Collect by {{when}}",
-  codeAt: "Code {{code}} · {{place}}",
+  code: "Pickup code {{code}}",
   pickupCode: "Pickup code: look for it on the label",
   deadline: "Collect by",
   place: "Where",
@@ -55,7 +55,7 @@ export const de: typeof en = {
   whatNext_other:
     "Sie erhalten eine Mitteilung, sobald ein Exemplar bereitliegt, und haben {{count}} Tage zum Abholen.",
   collectBy: "Abholen bis {{when}}",
-  codeAt: "Code {{code}} · {{place}}",
+  code: "Abholcode {{code}}",
   pickupCode: "Abholcode: Er steht auf dem Zettel",
   deadline: "Abholen bis",
   place: "Wo",

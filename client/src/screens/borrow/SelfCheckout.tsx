@@ -62,11 +62,7 @@ export function SelfCheckout() {
           {item.title}
         </AppText>
       )}
-      <LocationStatus
-        whereabouts={whereabouts}
-        demo={demo}
-        onRetry={tryAgain}
-      />
+      <LocationStatus whereabouts={whereabouts} demo={demo} onRetry={tryAgain} />
       {!NO_SCANNING.includes(whereabouts.state) && (
         <>
           <Scanner

@@ -12,11 +12,8 @@ export function LoanActions({ loan }: { loan: Loan }) {
   const previewOf = useRenewalPreview();
   return (
     <>
-      {loan.status === "return_pending" && (
-        <AppText variant="small">{t("loans.yoursUntilScanned")}</AppText>
-      )}
       <AppText variant="small" tone="muted">
-        {previewOf(loan)}
+        {loan.status === "return_pending" ? t("loans.yoursUntilScanned") : previewOf(loan)}
       </AppText>
       <ButtonRow>
         <RenewButton loan={loan} />

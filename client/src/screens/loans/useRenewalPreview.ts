@@ -12,6 +12,7 @@ export function useRenewalPreview(): (loan: Loan) => string {
   return ({ renewal: { left, refusal } }) => {
     if (refusal === "renewal_limit") return t("loans.cannotRenew.renewal_limit");
     const outcome = refusal ? t(`loans.cannotRenew.${refusal}`) : t("loans.renewsTo", { when });
-    return `${outcome} · ${t("loans.renewalsLeft", { count: left })}`;
+    // Where the line is too long, it breaks between its halves.
+    return `${outcome} · ${t("loans.renewalsLeft", { count: left }).replaceAll(" ", "\u00a0")}`;
   };
 }

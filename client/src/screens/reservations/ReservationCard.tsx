@@ -31,7 +31,10 @@ export function ReservationCard({ reservation, cancellable }: Props) {
         <>
           <AppText>{t("reservations.collectBy", { when: format.dateTime(readyUntil) })}</AppText>
           <AppText variant="small" tone="muted">
-            {t("reservations.codeAt", { code: pickupCode, place })}
+            {place}
+          </AppText>
+          <AppText variant="small" bold>
+            {t("reservations.code", { code: pickupCode })}
           </AppText>
         </>
       ) : (

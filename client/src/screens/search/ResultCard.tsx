@@ -19,7 +19,6 @@ export function ResultCard({ item }: { item: ItemSummary }) {
     <TitleCard
       of={{ ...item, itemId: id }}
       chips={[
-        formatChip(item, t),
         copyCount > 0 && onShelf,
         onlineUrl
           ? { label: t("search.online"), tone: "good" }
@@ -35,6 +34,7 @@ export function ResultCard({ item }: { item: ItemSummary }) {
           {originalTitle}
         </AppText>
       ) : null}
+      <AppText variant="small">{formatChip(item, t).label}</AppText>
     </TitleCard>
   );
 }

@@ -59,7 +59,11 @@ export function SearchScreen() {
               </View>
               <IconButton
                 icon="tune"
-                label={t("search.filters")}
+                label={
+                  filterCount > 0
+                    ? t("search.filtersSet", { number: filterCount })
+                    : t("search.filters")
+                }
                 badge={filterCount}
                 onPress={() => setModal("filters")}
               />

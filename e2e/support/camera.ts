@@ -1,6 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import bwipjs from "bwip-js";
+import bwipjs from "bwip-js/node";
 import type { AppOptions } from "./app";
 import { scratchFolder } from "./scratch";
 

@@ -7,13 +7,28 @@ import type { Tables } from "./tables";
 const MAX_ATTEMPTS = 40;
 /** A serialization failure, a deadlock, or a key that a concurrent transaction took or removed. */
 const LOST_A_RACE = new Set(["40001", "40P01", "23505", "23503"]);
-const OUTAGE = /^(08|53|57P|58|40001|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+/** Lost connections, exhausted resources, shutdowns, I/O, a standby, and races lost every time. */
+const SERVER_OUTAGE = /^(08|53|57P|58|25006|40001|40P01)/;
+const NETWORK_OUTAGE = /^E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)/;
+/** The driver gives these no code. */
+const DRIVER_OUTAGE = /^(Connection terminated|timeout exceeded when)|is not queryable$/;
+
+const isOutage = (error: unknown) =>
+  SERVER_OUTAGE.test(errorCode(error)) ||
+  NETWORK_OUTAGE.test(errorCode(error)) ||
+  (error instanceof Error && DRIVER_OUTAGE.test(error.message));
 
 export function connectPostgres(connectionString: string): Store {
   const types = new pg.TypeOverrides();
   // Instants and counts are 64-bit, and all of them fit a JavaScript number.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A dropped connection is replaced on next use; unheard, its error would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
@@ -32,7 +47,7 @@ export function connectPostgres(connectionString: string): Store {
         }
       }
     },
-    isOutage: (error) => OUTAGE.test(errorCode(error)),
+    isOutage,
     close: () => db.destroy(),
   };
 }

@@ -60,4 +60,6 @@ const UNLISTABLE = "words";
 
 /** Asks the database itself, so that a table which is added later is not missed. */
 export const tableNames = async (db: Db): Promise<string[]> =>
-  (await db.introspection.getTables()).map(({ name }) => name).filter((name) => name !== UNLISTABLE);
+  (await db.introspection.getTables())
+    .map(({ name }) => name)
+    .filter((name) => name !== UNLISTABLE);

@@ -1,0 +1,30 @@
+import { sql } from "kysely";
+import { expect, onTestFinished, test } from "vitest";
+import { openStore } from "./openStore";
+
+test("a full database is an outage that undoes the whole transaction, until there is room", async () => {
+  const store = await openStore({});
+  onTestFinished(store.close);
+  const write = () =>
+    store.transact(async (db) => {
+      await db
+        .insertInto("failedSignIns")
+        .values({ emailHash: "a", count: 1, lastAt: 0 })
+        .execute();
+      await db
+        .insertInto("settings")
+        .values({ id: 1, changes: " ".repeat(100_000) })
+        .execute();
+    });
+
+  // SQLite raises the limit to the present size, and reports it as it does a full disk.
+  await sql`pragma max_page_count = 1`.execute(store.db);
+  const error = await write().catch((thrown: unknown) => thrown);
+  expect(error).toMatchObject({ code: "SQLITE_FULL" });
+  expect(store.isOutage(error)).toBe(true);
+  expect(await store.db.selectFrom("failedSignIns").selectAll().execute()).toEqual([]);
+
+  await sql`pragma max_page_count = 100000`.execute(store.db);
+  await write();
+  expect(await store.db.selectFrom("failedSignIns").selectAll().execute()).toHaveLength(1);
+});

@@ -1,13 +1,7 @@
-import { View } from "react-native";
-import { ListCard } from "../../components/cards/ListCard";
-import { AppText } from "../../components/text/AppText";
-import { useAccount } from "../../hooks/useHome";
 import { useTranslation } from "react-i18next";
-
-function initialsOf(name: string): string {
-  const letters = name.split(/\s+/).map(([first = ""]) => first);
-  return [letters.shift(), letters.pop()].join("").toUpperCase();
-}
+import { ListCard } from "../../components/cards/ListCard";
+import { useAccount } from "../../hooks/useHome";
+import { Initials } from "./Initials";
 
 /** Who is signed in. */
 export function ProfileCard({ onPress }: { onPress?: () => void }) {
@@ -19,13 +13,7 @@ export function ProfileCard({ onPress }: { onPress?: () => void }) {
       subtitle={email}
       chips={[suspended && { label: t("account.suspended"), tone: "bad" }]}
       onPress={onPress}
-      leading={
-        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-page">
-          <AppText variant="title" maxFontSizeMultiplier={1}>
-            {initialsOf(name)}
-          </AppText>
-        </View>
-      }
+      leading={<Initials name={name} />}
     />
   );
 }

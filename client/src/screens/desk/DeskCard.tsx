@@ -1,0 +1,64 @@
+import type { PatronBrief } from "@library-patron/contract";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card } from "../../components/cards/Card";
+import { Chip, type ChipProps } from "../../components/status/Chip";
+import { AppText } from "../../components/text/AppText";
+import { useAppNavigation } from "../../routes/navigation";
+import { RecordLink } from "./RecordLink";
+import { joined, nameOf } from "./wording";
+
+interface Props {
+  title: string;
+  barcode: string;
+  /** Follows the barcode: a volume or a shelf mark. */
+  detail?: string | null;
+  patron?: PatronBrief;
+  chips?: (ChipProps | false | null | undefined)[];
+  note?: string | null;
+  actions?: ReactNode;
+  /** Messages, across the whole card. */
+  children?: ReactNode;
+}
+
+const CELL = "shrink grow basis-56";
+
+/** A copy in one of the desk's lists. Its cells line up like a table's where there is room. */
+export function DeskCard({ title, barcode, detail, patron, note, actions, ...rest }: Props) {
+  const navigation = useAppNavigation();
+  const chips = rest.chips?.filter((chip) => !!chip) ?? [];
+  return (
+    <Card role="group" aria-label={title}>
+      <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2">
+        <View className={CELL}>
+          <RecordLink
+            icon="menu-book"
+            label={title}
+            detail={joined(barcode, detail)}
+            onPress={() => navigation.navigate("Copy", { barcode })}
+          />
+        </View>
+        {patron && (
+          <View className={CELL}>
+            <RecordLink
+              icon="person"
+              label={nameOf(patron)}
+              detail={patron.email}
+              onPress={() => navigation.navigate("Patron", { id: patron.id })}
+            />
+          </View>
+        )}
+        <View className={`gap-1 ${CELL}`}>
+          <View className="flex-row flex-wrap gap-2">
+            {chips.map((chip) => (
+              <Chip key={chip.label} {...chip} />
+            ))}
+          </View>
+          {note ? <AppText variant="small">{note}</AppText> : null}
+        </View>
+        {actions ? <View className="max-w-full flex-row flex-wrap gap-2">{actions}</View> : null}
+      </View>
+      {rest.children}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { User } from "@library-patron/contract";
+import { useTranslation } from "react-i18next";
+import { ListCard } from "../../../components/cards/ListCard";
+import { Initials } from "../../account/Initials";
+import { joined, nameOf } from "../wording";
+import { standingChips } from "./standingChips";
+
+export function PatronCard({ user, onPress }: { user: User; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { email, patronType, cardBarcode } = user;
+  return (
+    <ListCard
+      title={nameOf(user)}
+      subtitle={joined(email, patronType && t(`account.patronTypes.${patronType}`), cardBarcode)}
+      chips={standingChips(user, t)}
+      leading={<Initials name={nameOf(user)} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { DEFAULT_SETTINGS } from "@library-patron/contract";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "../../../components/cards/RowGroup";
+import { useSettings } from "../../../hooks/useHome";
+import { useAppNavigation } from "../../../routes/navigation";
+
+/** Leads a new library's first staff member, and goes once every step is done. */
+export function SetupChecklist({ hasCatalogue }: { hasCatalogue: boolean }) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { latitude, timeZone, libraryPhone, libraryEmail } = useSettings();
+  const steps = [
+    { name: "position", done: latitude !== null, screen: "DeskSettings" },
+    { name: "timeZone", done: timeZone !== DEFAULT_SETTINGS.timeZone, screen: "DeskSettings" },
+    { name: "contact", done: Boolean(libraryPhone || libraryEmail), screen: "Contact" },
+    { name: "catalogue", done: hasCatalogue, screen: "CatalogueImport" },
+  ] as const;
+  const finished = steps.filter(({ done }) => done).length;
+  if (finished === steps.length) return null;
+
+  return (
+    <RowGroup
+      title={t("desk.setup.title", { finished, total: steps.length })}
+      rows={steps.map(({ name, done, screen }) => ({
+        icon: done ? "check-circle" : "radio-button-unchecked",
+        label: t(`desk.setup.${name}.label`),
+        detail: done ? t("common.done") : t(`desk.setup.${name}.why`),
+        onPress: () => navigate(screen),
+      }))}
+    />
+  );
+}

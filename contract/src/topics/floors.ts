@@ -10,6 +10,9 @@ export const PLAN_LIMITS = {
   imageSide: 5000,
 } as const;
 
+/** Only formats that hold pixels and nothing else: an SVG or a PDF could carry script. */
+export const PLAN_TYPES = ["image/png", "image/jpeg"];
+
 export const floorRefusals = {
   level_taken: [409, "Another floor already has that level"],
   building_limit: [409, "The limit for these records has been reached"],

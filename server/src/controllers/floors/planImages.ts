@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { PLAN_LIMITS, type Floor } from "@library-patron/contract";
+import { PLAN_LIMITS, PLAN_TYPES, type Floor } from "@library-patron/contract";
 import { fileTypeFromBuffer } from "file-type";
 import { imageSize } from "image-size";
 import { notFound, Refusal } from "../../rules/refusal";
@@ -14,8 +14,6 @@ export interface PlanImage {
   planHash: string;
 }
 
-/** Only formats that hold pixels and nothing else: an SVG or a PDF could carry script. */
-const PLAN_TYPES = ["image/png", "image/jpeg"];
 /** EXIF orientations from here on turn the picture on its side. */
 const FIRST_SIDEWAYS = 5;
 

@@ -10,6 +10,9 @@ const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 
 type Symbology = "code39" | "code128" | "rationalizedCodabar" | "ean13";
 
+/** Options for `openApp` that give the browser a camera with no barcode in view. */
+export const BLANK_CAMERA = { permissions: ["camera"], flags: ["--use-fake-device-for-media-stream"] };
+
 /** One line of pixels across the barcode, with a margin on both sides. */
 function scanLine(symbology: Symbology, text: string): Buffer {
   const [symbol] = bwipjs.raw({ bcid: symbology, text });
@@ -37,7 +40,7 @@ export async function cameraShowing(
     Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR),
   ]);
   return {
-    permissions: ["camera"],
-    flags: ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${file}`],
+    ...BLANK_CAMERA,
+    flags: [...BLANK_CAMERA.flags, `--use-file-for-fake-video-capture=${file}`],
   };
 }

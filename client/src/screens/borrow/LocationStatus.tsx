@@ -8,7 +8,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useAppNavigation } from "../../routes/navigation";
 import { useColours } from "../../theme/useColours";
-import { bearingOf } from "./bearing";
+import { bearingOf, isPlaced } from "./bearing";
 import { DemoMove } from "./DemoMove";
 import type { Whereabouts } from "./useWhereabouts";
 
@@ -33,7 +33,7 @@ export function LocationStatus({ whereabouts: { state, fix }, demo, onRetry }: P
 
   if (bearing && bearing.verdict !== "inside") {
     const distance = lengthOf(bearing.metres);
-    if (demo) return <DemoMove fix={fix} distance={distance} onMoved={onRetry} />;
+    if (demo) return <DemoMove fix={fix} distance={isPlaced(settings) ? distance : undefined} onMoved={onRetry} />;
     return (
       <PermissionAdvice
         icon="wrong-location"

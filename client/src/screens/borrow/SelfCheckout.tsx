@@ -6,15 +6,17 @@ import { Screen } from "../../components/frames/Screen";
 import { ActionMessage } from "../../components/status/ActionMessage";
 import { AppText } from "../../components/text/AppText";
 import { Scanner } from "../../device/camera/Scanner";
+import { useSettings } from "../../hooks/useHome";
 import { useAppNavigation, useParams } from "../../routes/navigation";
-import { homeApi } from "../../services/home";
 import { loansApi } from "../../services/loans";
 import { BarcodeEntry } from "./BarcodeEntry";
+import { isPlaced } from "./bearing";
 import { DemoLabel } from "./DemoLabel";
 import { LimitWarning } from "./LimitWarning";
 import { LocationStatus } from "./LocationStatus";
 import { Receipt } from "./Receipt";
 import { useCheckout } from "./useCheckout";
+import { useDemo } from "./useDemo";
 import { useWhereabouts } from "./useWhereabouts";
 
 /** In these states no scan could succeed. While asking, the camera's question waits its turn. */
@@ -28,7 +30,8 @@ export function SelfCheckout() {
     { params: { id: itemId ?? "" } },
     { skip: !itemId },
   ).currentData;
-  const demo = Boolean(homeApi.useHealthQuery().data?.demo);
+  const demo = useDemo();
+  const placed = isPlaced(useSettings());
   const { whereabouts, locate } = useWhereabouts();
   const [barcode, setBarcode] = useState("");
   const [receipt, setReceipt] = useState<Loan>();
@@ -63,7 +66,7 @@ export function SelfCheckout() {
         </AppText>
       )}
       <LocationStatus whereabouts={whereabouts} demo={demo} onRetry={tryAgain} />
-      {!NO_SCANNING.includes(whereabouts.state) && (
+      {placed && !NO_SCANNING.includes(whereabouts.state) && (
         <>
           <Scanner
             hint={t("borrow.scanHint")}

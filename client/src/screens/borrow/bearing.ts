@@ -1,4 +1,4 @@
-import { metresBetween, type Settings } from "@library-patron/contract";
+import { metresBetween, type Position, type Settings } from "@library-patron/contract";
 import type { Fix } from "../../device/location";
 
 export interface Bearing {
@@ -7,14 +7,12 @@ export interface Bearing {
   metres: number;
 }
 
-export function bearingOf(
-  fix: Fix,
-  { latitude, longitude, checkoutRadiusMetres }: Settings,
-): Bearing {
-  const metres =
-    latitude === null || longitude === null
-      ? Infinity
-      : metresBetween(fix, { latitude, longitude });
+export const isPlaced = (settings: Settings): settings is Settings & Position =>
+  settings.latitude !== null && settings.longitude !== null;
+
+export function bearingOf(fix: Fix, settings: Settings): Bearing {
+  const { checkoutRadiusMetres } = settings;
+  const metres = isPlaced(settings) ? metresBetween(fix, settings) : Infinity;
   if (metres <= checkoutRadiusMetres) return { verdict: "inside", metres };
   return { verdict: metres - fix.accuracy <= checkoutRadiusMetres ? "unsure" : "outside", metres };
 }

@@ -3,13 +3,18 @@ import { useCallback, useState } from "react";
 import { locationObstacle } from "../../device/location";
 import { useHome } from "../../hooks/useHome";
 import { useOnResume } from "../../hooks/useOnResume";
+import { isPlaced } from "./bearing";
+import { useDemo } from "./useDemo";
 
 export type DeskReason = "self_checkout_off" | "not_verified";
 
 /** Why the library does not offer this patron self-checkout, if it does not. */
 export function useDeskOnly(): DeskReason | undefined {
   const { settings, user } = useHome();
-  if (settings.latitude === null || settings.longitude === null) return "self_checkout_off";
+  const placed = isPlaced(settings);
+  // A new demo has no position either, but Borrow offers to give it one.
+  const demo = useDemo({ skip: placed });
+  if (!placed && !demo) return "self_checkout_off";
   if (settings.verifiedOnly && !user.verified) return "not_verified";
 }
 

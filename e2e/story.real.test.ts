@@ -74,7 +74,7 @@ test("a book from a Koha export is found, borrowed, renewed, returned, and colle
   expect(await next.reservations()).toMatchObject([{ status: "waiting" }]);
 
   const desk = await openApp(library, { as: library.staff, path: "/staff" });
-  await field(desk, "Barcode").fill(BARCODE);
+  await field(desk, "Check in").fill(BARCODE);
   await desk.keyboard.press("Enter");
   await expect.poll(() => next.reservations()).toMatchObject([{ status: "ready" }]);
   const pickupCode = (await next.reservations())[0]?.pickupCode ?? "no code";

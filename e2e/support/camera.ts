@@ -11,7 +11,10 @@ const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 type Symbology = "code39" | "code128" | "rationalizedCodabar" | "ean13";
 
 /** Options for `openApp` that give the browser a camera with no barcode in view. */
-export const BLANK_CAMERA = { permissions: ["camera"], flags: ["--use-fake-device-for-media-stream"] };
+export const BLANK_CAMERA = {
+  permissions: ["camera"],
+  flags: ["--use-fake-device-for-media-stream"],
+};
 
 /** One line of pixels across the barcode, with a margin on both sides. */
 function scanLine(symbology: Symbology, text: string): Buffer {

@@ -33,7 +33,14 @@ export function LocationStatus({ whereabouts: { state, fix }, demo, onRetry }: P
 
   if (bearing && bearing.verdict !== "inside") {
     const distance = lengthOf(bearing.metres);
-    if (demo) return <DemoMove fix={fix} distance={isPlaced(settings) ? distance : undefined} onMoved={onRetry} />;
+    if (demo)
+      return (
+        <DemoMove
+          fix={fix}
+          distance={isPlaced(settings) ? distance : undefined}
+          onMoved={onRetry}
+        />
+      );
     return (
       <PermissionAdvice
         icon="wrong-location"

@@ -28,10 +28,12 @@ const USER_NAME = "library-patron";
 /** Checks a printer's address, and returns a function that makes one call to it. */
 export function ippExchange(address: string): (request: IppRequest) => Promise<IppReply> {
   const url = URL.canParse(address) ? new URL(address) : undefined;
-  if (!url?.hostname || !/^ipps?:$/.test(url.protocol)) {
+  if (!url?.hostname || !/^(ipp|http)s?:$/.test(url.protocol)) {
     throw new Error("A printer's address looks like ipp://printer.example.org/ipp/print");
   }
-  const place = `//${url.hostname}:${url.port || 631}${url.pathname}${url.search}`;
+  const secure = url.protocol.endsWith("s:") ? "s" : "";
+  const port = url.port || (url.protocol.startsWith("ipp") ? 631 : secure ? 443 : 80);
+  const place = `${secure}://${url.hostname}:${port}${url.pathname}${url.search}`;
   const login = url.username && decodeURIComponent(`${url.username}:${url.password}`);
   const headers = {
     "content-type": "application/ipp",
@@ -45,7 +47,7 @@ export function ippExchange(address: string): (request: IppRequest) => Promise<I
       "operation-attributes-tag": {
         "attributes-charset": "utf-8",
         "attributes-natural-language": "en",
-        "printer-uri": url.protocol + place,
+        "printer-uri": `ipp${place}`,
         "requesting-user-name": USER_NAME,
         ...attributes,
       },
@@ -53,7 +55,7 @@ export function ippExchange(address: string): (request: IppRequest) => Promise<I
       data,
     });
     // The package's own client never returns from a reply that breaks off.
-    const response = await fetch(`${url.protocol === "ipps:" ? "https" : "http"}:${place}`, {
+    const response = await fetch(`http${place}`, {
       method: "POST",
       headers,
       body,

@@ -15,7 +15,7 @@ interface Props {
 /** A drawn book cover, since fetching real ones would tell a third party what people read. */
 export function Cover({ itemId, title, size = "small" }: Props) {
   const { box, spine, rule, letter } = SIZES[size];
-  const initial = title.replace(/^(the|an?|der|die|das) /i, "").match(/[\p{L}\p{N}]/u)?.[0];
+  const initial = title.replace(/^(the|an?|der|die|das) /i, "").match(/\p{L}/u)?.[0] ?? title[0];
   return (
     <View
       aria-hidden

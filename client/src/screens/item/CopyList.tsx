@@ -6,6 +6,7 @@ import { Section } from "../../components/cards/Section";
 import { ShelfCard } from "./ShelfCard";
 
 const AT_FIRST = 6;
+const AT_A_TIME = 50;
 
 const onShelf = ({ status, loanable }: Copy) => Number(status === "available" && loanable);
 
@@ -16,7 +17,9 @@ export function CopyList({ copies }: { copies: Copy[] }) {
   const shelves = new Map<string, [Copy, ...Copy[]]>();
   for (const copy of [...copies].sort((a, b) => onShelf(b) - onShelf(a)).slice(0, limit)) {
     const place = `${copy.location}\n${copy.shelfMark}`;
-    shelves.set(place, [...(shelves.get(place) ?? []), copy] as [Copy, ...Copy[]]);
+    const shelf = shelves.get(place);
+    if (shelf) shelf.push(copy);
+    else shelves.set(place, [copy]);
   }
   return (
     <Section title={t("item.copies")}>
@@ -26,8 +29,8 @@ export function CopyList({ copies }: { copies: Copy[] }) {
       {copies.length > limit && (
         <Button
           variant="outlined"
-          label={t("item.showAll", { number: copies.length })}
-          onPress={() => setLimit(Infinity)}
+          label={t("item.showMore", { number: copies.length - limit })}
+          onPress={() => setLimit(limit + AT_A_TIME)}
         />
       )}
     </Section>

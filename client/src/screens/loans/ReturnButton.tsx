@@ -13,7 +13,7 @@ export function ReturnButton({ loan }: { loan: Loan }) {
   return (
     <Button
       variant="outlined"
-      icon={pending ? "undo" : "move-to-inbox"}
+      icon={pending ? undefined : "move-to-inbox"}
       label={t(pending ? "loans.withdrawReturn" : "loans.return")}
       action={action}
       onPress={() => action.run({ params: { id: loan.id } })}

@@ -120,3 +120,14 @@ test("a title in volumes is borrowed or reserved one volume at a time", async ()
   await page.goto("/loans?tab=reservations");
   await see(card(page, set.title), "v. 2");
 });
+
+test("a loan whose reply never comes times out, and Retry gives its receipt", async () => {
+  const library = await startLibrary({ catalogue: SHELF });
+  const patron = await library.patron();
+  const page = await openApp(library, { as: patron, path: "/borrow", geolocation: IN_LIBRARY });
+  await page.route("**/api/loans", (route) => route.fetch(), { times: 1 });
+  await typeBarcode(page, "D1");
+  await button(page.getByRole("alert"), "Retry").click({ timeout: 90_000 });
+  await see(page.getByRole("dialog"), "Dune");
+  expect(await patron.loans()).toHaveLength(1);
+});

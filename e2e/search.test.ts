@@ -65,3 +65,31 @@ test("search follows typing, filters, further pages and a scanned ISBN", async (
   await button(page, /^Clear/).click();
   await gone(page, "No results");
 });
+
+test("a result opens online, or lists its many copies a part at a time", async () => {
+  const copies = Array.from({ length: 60 }, (_, i) => ({
+    record_id: "c",
+    title: "Calculus",
+    barcode: `C${i + 1}`,
+  }));
+  const library = await startLibrary({
+    catalogue: [
+      { title: "Open Logic", format: "ebook", online_url: "https://example.org/logic" },
+      ...copies,
+    ],
+  });
+  const page = await openApp(library, { as: await library.patron(), path: "/search?q=logic" });
+  await button(card(page, "Open Logic"), "Open Logic").click();
+  await page.evaluate(() => {
+    window.open = (url) => ((window.name = String(url)), null);
+  });
+  await button(page, "Open online").click();
+  expect(await page.evaluate(() => window.name)).toBe("https://example.org/logic");
+  expect(await button(page, /^(Borrow|Reserve)/).count()).toBe(0);
+  await inspect(page, "item-online");
+
+  await page.goto("/items/2");
+  await button(page, "More copies (54)").click();
+  await button(page, "More copies (4)").click();
+  await see(page, "C60");
+});

@@ -1,3 +1,6 @@
 import type { CallerScope } from "../library";
+import { listLiveBookings } from "./booking";
 
-export const bookingsForHome: (scope: CallerScope) => Promise<object> = async () => ({});
+export const bookingsForHome = async (scope: CallerScope) => ({
+  bookings: await listLiveBookings(scope),
+});

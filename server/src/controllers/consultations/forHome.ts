@@ -1,3 +1,6 @@
 import type { CallerScope } from "../library";
+import { listOwnConsultations } from "./slots";
 
-export const consultationsForHome: (scope: CallerScope) => Promise<object> = async () => ({});
+export const consultationsForHome = async (scope: CallerScope) => ({
+  consultations: await listOwnConsultations(scope),
+});

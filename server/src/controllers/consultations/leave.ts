@@ -1,3 +1,17 @@
 import type { Scope } from "../library";
+import { withdrawSlot } from "./schedule";
+import { standingSlots } from "./slots";
 
-export const leaveConsultations: (scope: Scope, userId: string) => Promise<void> = async () => {};
+/** Reopens what a departing patron booked, and calls off what a departing adviser offered. */
+export async function leaveConsultations(scope: Scope, userId: string): Promise<void> {
+  await scope.db
+    .updateTable("consultSlots")
+    .set({ bookedBy: null, notes: null })
+    .where("bookedBy", "=", userId)
+    .execute();
+  const offered = await standingSlots(scope)
+    .where("staffId", "=", userId)
+    .where("end", ">", scope.now)
+    .execute();
+  for (const { id } of offered) await withdrawSlot(scope, id);
+}

@@ -1,3 +1,6 @@
 import type { CallerScope } from "../library";
+import { nextRegisteredEvent } from "./events";
 
-export const eventsForHome: (scope: CallerScope) => Promise<object> = async () => ({});
+export const eventsForHome = async (scope: CallerScope) => ({
+  nextEvent: await nextRegisteredEvent(scope),
+});

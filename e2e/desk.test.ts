@@ -1,6 +1,7 @@
 import { checkInCalls, DAY, HOUR, loanCalls } from "@library-patron/contract";
 import { expect, test } from "vitest";
 import { button, card, DESK, field, gone, inspect, openApp, see, START, tab } from "./support";
+import { cameraShowing } from "./support/camera";
 import { hasFocus, scan, scanResults, startDesk } from "./support/desk";
 
 const OPEN_FOR_BUSINESS = { timeZone: "Europe/Berlin", libraryPhone: "030 1234" };
@@ -42,6 +43,22 @@ test("a burst of scans is checked in without loss, and each says where it goes",
   await button(scanResults(page), "Retry").click();
   await see(scanResults(page).first(), "Solaris");
   expect(await scanResults(page).first().innerText()).not.toContain("Was not on loan");
+});
+
+test("a phone's camera checks a copy in, and reads a patron's card", async () => {
+  const { library, staff, ana } = await startDesk(OPEN_FOR_BUSINESS);
+  await ana.borrow("B1");
+  for (const [barcode, shown] of [
+    ["B1", "823 DUN"],
+    [ana.user.cardBarcode, "Loans (0 of 20)"],
+  ] as const) {
+    const camera = await cameraShowing("code128", barcode);
+    const page = await openApp(library, { as: staff, path: "/staff", ...camera });
+    await button(page, "Scan with the camera").click();
+    await see(page, shown);
+    await inspect(page, `desk-camera-${shown.slice(0, 3)}`);
+    await page.close();
+  }
 });
 
 test("staff lend, override and renew with a keyboard and scanner alone", async () => {

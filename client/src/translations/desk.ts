@@ -16,7 +16,7 @@ export const en = {
   },
   groups: { circulation: "Circulation", services: "Services", administration: "Administration" },
   scan: {
-    placeholder: "Scan or type a barcode",
+    placeholder: "Scan or type",
     openCamera: "Scan with the camera",
     closeCamera: "Close the camera",
     sending: "Sending…",
@@ -553,7 +553,7 @@ export const de: typeof en = {
     },
   },
   setup: {
-    title: "Bibliothek einrichten ({{finished}} von {{total}})",
+    title: "Einrichtung ({{finished}} von {{total}})",
     position: { label: "Position festlegen", why: "Bis dahin ist die Selbstausleihe aus" },
     timeZone: { label: "Zeitzone wählen", why: "Bis dahin gelten alle Zeiten in UTC" },
     contact: { label: "Kontaktdaten eintragen", why: "Telefon, E-Mail und Öffnungszeiten" },

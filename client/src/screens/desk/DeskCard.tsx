@@ -56,7 +56,9 @@ export function DeskCard({ title, barcode, detail, patron, note, actions, ...res
           </View>
           {note ? <AppText variant="small">{note}</AppText> : null}
         </View>
-        {actions ? <View className="max-w-full flex-row flex-wrap gap-2">{actions}</View> : null}
+        {actions ? (
+          <View className="min-w-52 max-w-full flex-row flex-wrap gap-2">{actions}</View>
+        ) : null}
       </View>
       {rest.children}
     </Card>

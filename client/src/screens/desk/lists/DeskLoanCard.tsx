@@ -6,6 +6,7 @@ import { ActionMessage } from "../../../components/status/ActionMessage";
 import { useAction } from "../../../hooks/useAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { deskApi } from "../../../services/desk";
+import { useRenewalQuestion } from "../../loans/useRenewalQuestion";
 import { useCheckIn } from "../checkIn/useCheckIn";
 import { DeskCard } from "../DeskCard";
 import { OverrideButton } from "../OverrideButton";
@@ -16,6 +17,7 @@ export function DeskLoanCard({ loan }: { loan: Loan & { patron?: PatronBrief } }
   const { t } = useTranslation();
   const format = useFormat();
   const textOf = useDeskFailureText();
+  const shouldRenew = useRenewalQuestion();
   const checkIn = useCheckIn();
   const renew = useAction(deskApi.endpoints.renewAtDesk, {
     inline: true,
@@ -55,7 +57,9 @@ export function DeskLoanCard({ loan }: { loan: Loan & { patron?: PatronBrief } }
               variant="outlined"
               label={t("desk.loan.renew")}
               action={renew}
-              onPress={() => renew.run({ params: { id }, body: {} })}
+              onPress={async () =>
+                (await shouldRenew([loan])) && renew.run({ params: { id }, body: {} })
+              }
             />
           )}
           <WriteOffButton loan={loan} />

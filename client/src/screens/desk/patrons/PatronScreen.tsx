@@ -1,6 +1,7 @@
 import { Screen } from "../../../components/frames/Screen";
 import { useParams } from "../../../routes/navigation";
 import { deskApi } from "../../../services/desk";
+import { TopUp } from "../../printing/TopUp";
 import { Columns } from "../Columns";
 import { LendStation } from "./LendStation";
 import { PatronCard } from "./PatronCard";
@@ -30,6 +31,7 @@ export function PatronScreen() {
             <>
               <StandingSwitches user={file.user} />
               <ResetCodeButton user={file.user} />
+              <TopUp patron={file.user} />
             </>
           )
         }

@@ -52,6 +52,7 @@ export function PatronsScreen() {
             ref={field}
             label={t("desk.patron.search")}
             maxLength={254}
+            selectTextOnFocus
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}

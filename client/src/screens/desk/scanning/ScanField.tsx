@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/buttons/IconButton";
@@ -20,6 +21,8 @@ export function ScanField({ label, hint, onScan, onEscape }: Props) {
   const field = useScannerFocus(onEscape);
   const [typed, setTyped] = useState("");
   const [camera, setCamera] = useState(false);
+  // Left open, it would greet a return to this screen by checking in the copy that was just lent.
+  useFocusEffect(useCallback(() => () => setCamera(false), []));
 
   function submit(text: string) {
     setTyped("");

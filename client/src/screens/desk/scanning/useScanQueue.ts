@@ -1,8 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/overlays/toast";
 import type { Outcome } from "../../../hooks/useAction";
 import { useLatest } from "../../../hooks/useLatest";
+import { useDeskFailureText } from "../useDeskFailureText";
+import { joined } from "../wording";
 import { usePatronLookup } from "./usePatronLookup";
 
 const KEPT_SCANS = 100;
@@ -31,6 +34,8 @@ interface Handlers<Answer> {
 /** Sends scans one at a time in the order they came, and keeps each one's result, newest first. */
 export function useScanQueue<Answer>(handlers: Handlers<Answer>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const textOf = useDeskFailureText();
   const findPatron = usePatronLookup();
   const latest = useLatest(handlers);
   const [scans, setScans] = useState<Scan<Answer>[]>([]);
@@ -52,6 +57,9 @@ export function useScanQueue<Answer>(handlers: Handlers<Answer>) {
       const noCopy = !outcome.ok && NO_COPY.includes(outcome.failure.code);
       const patronId = noCopy && (await findPatron(scan.input.barcode));
       if (patronId) return handOver(patronId);
+      // Staff have moved on, and would take silence for success.
+      if (!outcome.ok && !navigation.isFocused())
+        showToast(joined(scan.input.barcode, textOf(outcome.failure)), { tone: "bad" });
       const finished = { ...scan, outcome };
       setScans((all) => all.map((each) => (each.id === finished.id ? finished : each)));
       queue.waiting.shift();

@@ -12,19 +12,18 @@ export function SetupChecklist({ hasCatalogue }: { hasCatalogue: boolean }) {
   const steps = [
     { name: "position", done: latitude !== null, screen: "DeskSettings" },
     { name: "timeZone", done: timeZone !== DEFAULT_SETTINGS.timeZone, screen: "DeskSettings" },
-    { name: "contact", done: Boolean(libraryPhone || libraryEmail), screen: "Contact" },
+    { name: "contact", done: Boolean(libraryPhone || libraryEmail), screen: "ContactSettings" },
     { name: "catalogue", done: hasCatalogue, screen: "CatalogueImport" },
   ] as const;
-  const finished = steps.filter(({ done }) => done).length;
-  if (finished === steps.length) return null;
+  const open = steps.filter(({ done }) => !done);
 
   return (
     <RowGroup
-      title={t("desk.setup.title", { finished, total: steps.length })}
-      rows={steps.map(({ name, done, screen }) => ({
-        icon: done ? "check-circle" : "radio-button-unchecked",
+      title={t("desk.setup.title", { finished: steps.length - open.length, total: steps.length })}
+      rows={open.map(({ name, screen }) => ({
+        icon: "radio-button-unchecked",
         label: t(`desk.setup.${name}.label`),
-        detail: done ? t("common.done") : t(`desk.setup.${name}.why`),
+        detail: t(`desk.setup.${name}.why`),
         onPress: () => navigate(screen),
       }))}
     />

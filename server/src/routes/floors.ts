@@ -1,14 +1,17 @@
-import { floorCalls, pinCalls, shelfRangeCalls } from "@library-patron/contract";
+import { floorCalls, pinCalls, PLAN_LIMITS, shelfRangeCalls } from "@library-patron/contract";
 import { createFloor, listFloors, removeFloor, replaceFloor } from "../controllers/floors/floors";
 import { createPin, removePin, replacePin } from "../controllers/floors/pins";
-import { loadPlanImage } from "../controllers/floors/planImages";
+import { inspectPlanImage, loadPlanImage, setPlanImage } from "../controllers/floors/planImages";
 import {
   createShelfRange,
   listShelfRanges,
   removeShelfRange,
 } from "../controllers/floors/shelfRanges";
 import { readScope } from "../controllers/library";
+import { performAction } from "../controllers/perform";
 import type { Routes } from "./http/api";
+import { limitByCaller } from "./http/rateLimits";
+import { withUpload } from "./http/uploads";
 
 export const floorRoutes: Routes = (api) => {
   api.read(floorCalls.list, async (scope) => ({ results: await listFloors(scope) }));
@@ -24,6 +27,16 @@ export const floorRoutes: Routes = (api) => {
       .header("content-security-policy", "default-src 'none'; sandbox")
       .send(content);
   });
+
+  api.custom(
+    floorCalls.uploadPlan,
+    ({ request, caller, params }) =>
+      withUpload(request, PLAN_LIMITS.imageBytes, async ({ bytes }) => {
+        const image = await inspectPlanImage(bytes);
+        return performAction(api.library, caller, (scope) => setPlanImage(scope, params.id, image));
+      }),
+    limitByCaller(100, 10),
+  );
 
   api.action(pinCalls.create, (scope, { body }) => createPin(scope, body));
   api.action(pinCalls.replace, (scope, { params, body }) => replacePin(scope, params.id, body));

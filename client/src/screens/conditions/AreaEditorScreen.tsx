@@ -1,0 +1,19 @@
+import { Screen } from "../../components/frames/Screen";
+import { useParams } from "../../routes/navigation";
+import { conditionsApi } from "../../services/conditions";
+import { MissingRecord } from "../floors/editor/MissingRecord";
+import { AreaForm } from "./AreaForm";
+
+export function AreaEditorScreen() {
+  const id = useParams<"AreaEditor">()?.id;
+  const query = conditionsApi.useAreasQuery();
+  return (
+    <Screen query={query}>
+      {({ results }) => {
+        const area = results.find((each) => each.id === id);
+        if (id && !area) return <MissingRecord loading={query.isFetching} />;
+        return <AreaForm key={id} area={area} />;
+      }}
+    </Screen>
+  );
+}

@@ -1,3 +1,4 @@
+import type { EventEmitter } from "node:events";
 import type { Command } from "commander";
 
 const SWITCHED_OFF = /^(0|false|no|off)$/i;
@@ -9,7 +10,13 @@ export function withEnvironment(command: Command, prefix = "LIBRARY_PATRON"): Co
     const value = process.env[name];
     // Commander takes any variable that exists as given, even "false" for a switch.
     const unset = value === "" || (option.isBoolean() && SWITCHED_OFF.test(value ?? ""));
-    if (!unset) option.env(name);
+    if (unset) continue;
+    option.env(name);
+    // Commander listens for a variable only if the option had it when it was added.
+    const events = command as Command & EventEmitter;
+    events.on(`optionEnv:${option.name()}`, (given?: string) =>
+      events.emit(`option:${option.name()}`, given),
+    );
   }
   return command;
 }

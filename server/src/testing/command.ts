@@ -64,7 +64,8 @@ export async function startCommand(args: string[], setting: Setting = {}) {
   });
   const transport = overHttp(`${origin}/api`);
   const nobody = new Client(transport);
-  const enter = (call: typeof accountCalls.signIn | typeof accountCalls.register) =>
+  const enter =
+    (call: typeof accountCalls.signIn | typeof accountCalls.register) =>
     async ({ email, password }: Credentials) =>
       new Person(transport, await nobody.call(call, { body: { email, password } }));
   return {

@@ -6,12 +6,15 @@ import { Screen } from "../../components/frames/Screen";
 import { useHomeQuery } from "../../hooks/useHome";
 import { useAppNavigation } from "../../routes/navigation";
 import { BorrowButton } from "../borrow/BorrowButton";
+import { HomeConditions } from "../conditions/HomeConditions";
+import { useOfflinePlans } from "../floors/useOfflinePlans";
 import { HomeLoans } from "./HomeLoans";
 import { NoticesButton } from "./NoticesButton";
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  useOfflinePlans();
   useLayoutEffect(
     () => navigation.setOptions({ headerRight: () => <NoticesButton /> }),
     [navigation],
@@ -34,6 +37,7 @@ export function HomeScreen() {
         />
       </ButtonRow>
       <HomeLoans />
+      <HomeConditions />
     </Screen>
   );
 }

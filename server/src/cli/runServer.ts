@@ -10,6 +10,7 @@ import { JOBS, startJobs } from "../jobs/scheduler";
 import { buildApp, type AppOptions } from "../routes/http/app";
 import { logTo, type LogLevel } from "../routes/http/logging";
 import { LOOPBACK, webAddress } from "./addresses";
+import { untilToldToStop } from "./stopping";
 
 export interface ListenOptions {
   host: string;
@@ -62,15 +63,12 @@ export async function runServer(library: Library, options: ListenOptions, flavou
     ...(flavour.extraJobs ?? []),
   ]);
 
-  let stopping: Promise<void> | undefined;
-  const stop = async (signal: string) => {
-    app.log.info({ signal }, "Stopping");
+  void untilToldToStop().then(async (reason) => {
+    app.log.info({ reason }, "Stopping");
     await Promise.all([drain(app), sip2?.close(), stopJobs()]);
     await library.store.close();
     process.exit(0);
-  };
-  // Under npm, one Ctrl-C arrives twice: from the terminal, and passed on.
-  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop(signal)));
+  });
 
   const { port } = app.server.address() as AddressInfo;
   const lines = [`Listening on ${webAddress(host, port)}`];

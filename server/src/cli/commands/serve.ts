@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { httpRoomController } from "../../adapters/httpRoomController";
 import { ippPrinter } from "../../adapters/ippPrinter";
 import { systemClock } from "../../config/clock";
 import { isDemoFolder } from "../../demo/folder";
@@ -26,16 +27,18 @@ export const serveCommand = withLocation(new Command("serve"))
   .addOption(originOption())
   .addOption(portOption("--sip2-port", "answer drop points over SIP2 on this port"))
   .addOption(hostOption("--sip2-host", "the address for SIP2, which is not encrypted"))
+  .addOption(urlOption("--room-controller-url", "where room commands go", ["https", "http"]))
   .addOption(urlOption("--printer-url", "the IPP printer", ["ipp", "ipps", "http", "https"]))
   .addOption(logLevelOption("info"))
   .action(async (options: Options) => {
-    const { data, databaseUrl, printerUrl } = options;
+    const { data, databaseUrl, roomControllerUrl, printerUrl } = options;
     if (data && !databaseUrl && isDemoFolder(data)) {
       throw new Error(`${data} holds a demo, whose passwords are public. Choose another folder.`);
     }
     const library = {
       store: await openStore(options),
       clock: systemClock,
+      rooms: roomControllerUrl ? httpRoomController(roomControllerUrl) : undefined,
       printer: printerUrl ? ippPrinter(printerUrl) : undefined,
     };
     await runServer(library, options, { rateLimits: true });

@@ -1,0 +1,67 @@
+import type { OwnBooking } from "@library-patron/contract";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/buttons/Button";
+import { ButtonRow } from "../../components/buttons/ButtonRow";
+import { confirm } from "../../components/overlays/confirm";
+import { showToast } from "../../components/overlays/toast";
+import { useAction } from "../../hooks/useAction";
+import { useAppNavigation } from "../../routes/navigation";
+import { bookingsApi } from "../../services/bookings";
+
+export function BookingActions({ booking }: { booking: OwnBooking }) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { endpoints } = bookingsApi;
+  const checkIn = useAction(endpoints.checkInToBooking);
+  const extend = useAction(endpoints.extendBooking, {
+    onSuccess: () => showToast(t("bookings.extended")),
+  });
+  const release = useAction(endpoints.releaseBooking);
+  const {
+    id,
+    status,
+    resource: { pinId },
+  } = booking;
+  if (status !== "booked" && status !== "checked_in") return null;
+
+  const input = { params: { id } };
+  async function askToRelease() {
+    const question = { title: t("bookings.releaseTitle"), message: t("bookings.releaseText") };
+    if (await confirm({ ...question, confirmLabel: t("bookings.release") }))
+      await release.run(input);
+  }
+  return (
+    <>
+      {status === "booked" && (
+        <Button
+          label={t("bookings.checkIn")}
+          icon="login"
+          action={checkIn}
+          onPress={() => checkIn.run(input)}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          label={t("bookings.extend")}
+          action={extend}
+          onPress={() => extend.run(input)}
+        />
+        <Button
+          variant="outlined"
+          label={t("bookings.release")}
+          action={release}
+          onPress={askToRelease}
+        />
+      </ButtonRow>
+      {pinId && (
+        <Button
+          variant="outlined"
+          icon="map"
+          label={t("bookings.onPlan")}
+          onPress={() => navigate("FloorPlan", { pinId })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { newResource, RESOURCE_KINDS, type Resource } from "@library-patron/contract";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "../../components/cards/RowGroup";
+import { FormChoice } from "../../components/forms/FormChoice";
+import { FormNumber } from "../../components/forms/FormNumber";
+import { FormSwitch } from "../../components/forms/FormSwitch";
+import { FormText } from "../../components/forms/FormText";
+import { AppText } from "../../components/text/AppText";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { bookingsApi } from "../../services/bookings";
+import { PlaceFields } from "../floors/PlaceFields";
+import { LinkEditor } from "../links/LinkEditor";
+
+const BLANK = {
+  kind: "room",
+  name: "",
+  capacity: 1,
+  smart: false,
+  floorId: null,
+  pinId: null,
+} as const;
+
+export function ResourceForm({ resource }: { resource?: Resource }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(newResource, resource ?? BLANK);
+  const kind = form.watch("kind");
+  const kinds = RESOURCE_KINDS.map((value) => ({ value, label: t(`bookings.kinds.${value}`) }));
+  const { addResource, changeResource, removeResource } = bookingsApi.endpoints;
+  return (
+    <LinkEditor
+      form={form}
+      saved={resource}
+      add={addResource}
+      change={changeResource}
+      remove={removeResource}
+    >
+      {!resource && (
+        <FormChoice form={form} name="kind" label={t("bookings.kind")} options={kinds} />
+      )}
+      <FormText form={form} name="name" label={t("bookings.name")} />
+      {kind === "room" && (
+        <>
+          <FormNumber form={form} name="capacity" label={t("bookings.capacity")} />
+          <RowGroup>
+            <FormSwitch form={form} name="smart" label={t("bookings.smart")} />
+          </RowGroup>
+        </>
+      )}
+      <PlaceFields form={form} kinds={[kind]} />
+      {resource && (
+        <AppText variant="small" tone="muted">
+          {t("events.deleteTells")}
+        </AppText>
+      )}
+    </LinkEditor>
+  );
+}

@@ -76,6 +76,7 @@ test("a reset code from the desk sets a password, and changing it ends other ses
   await button(page, "Change password").click();
   await see(page, "Password changed");
   expect(await other.refusal(accountCalls.read)).toBe("unauthenticated");
+  await page.waitForURL("**/profile");
   await page.reload();
   await see(page, "Ana Lindqvist");
 });

@@ -5,6 +5,7 @@ import { ButtonRow } from "../../components/buttons/ButtonRow";
 import { Screen } from "../../components/frames/Screen";
 import { useHomeQuery } from "../../hooks/useHome";
 import { useAppNavigation } from "../../routes/navigation";
+import { HomeBookings } from "../bookings/HomeBookings";
 import { BorrowButton } from "../borrow/BorrowButton";
 import { HomeConditions } from "../conditions/HomeConditions";
 import { useOfflinePlans } from "../floors/useOfflinePlans";
@@ -37,6 +38,7 @@ export function HomeScreen() {
         />
       </ButtonRow>
       <HomeLoans />
+      <HomeBookings />
       <HomeConditions />
     </Screen>
   );

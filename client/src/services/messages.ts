@@ -1,4 +1,4 @@
-import { messageCalls, settingsCalls } from "@library-patron/contract";
+import { messageCalls } from "@library-patron/contract";
 import { api } from "./api";
 import { act, readPages } from "./endpoints";
 
@@ -8,6 +8,5 @@ export const messagesApi = api.enhanceEndpoints({ addTagTypes: ["Messages"] }).i
     sendMessage: act(build, messageCalls.send, ["Messages"]),
     inbox: readPages(build, messageCalls.inbox, ["Messages"]),
     replyToMessage: act(build, messageCalls.reply, ["Messages"]),
-    saveServiceSettings: act(build, settingsCalls.change),
   }),
 });

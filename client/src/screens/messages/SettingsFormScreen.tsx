@@ -9,7 +9,7 @@ import { ActionMessage } from "../../components/status/ActionMessage";
 import { useAction } from "../../hooks/useAction";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useAppNavigation } from "../../routes/navigation";
-import { messagesApi } from "../../services/messages";
+import { deskApi } from "../../services/desk";
 
 interface Props<Typed extends FieldValues, Checked> {
   form: UseFormReturn<Typed, unknown, Checked>;
@@ -24,7 +24,7 @@ export function SettingsFormScreen<Typed extends FieldValues, Checked extends Se
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const save = useAction(messagesApi.endpoints.saveServiceSettings, {
+  const save = useAction(deskApi.endpoints.changeDeskSettings, {
     inline: true,
     onSuccess() {
       showToast(t("common.saved"));

@@ -3,6 +3,7 @@ import { useParams } from "../../../routes/navigation";
 import { deskApi } from "../../../services/desk";
 import { TopUp } from "../../printing/TopUp";
 import { Columns } from "../Columns";
+import { TopUp } from "../../printing/TopUp";
 import { LendStation } from "./LendStation";
 import { PatronCard } from "./PatronCard";
 import { PatronLoans } from "./PatronLoans";

@@ -49,29 +49,33 @@ test("what the printer rejects or aborts is refunded", async () => {
   expect(await ana.balance()).toBe(500);
 });
 
-test("a server killed in the middle of a job neither loses it nor charges twice", { timeout: 180_000 }, async () => {
-  const device = await ippEvePrinter({ duplex: true });
-  const data = emptyFolder();
-  const sessions = await visit({ data }, async (library) => ({
-    staff: await addAccount(library, { role: "staff" }),
-    ana: await addAccount(library),
-  }));
-  async function start(topUp: number) {
-    const server = await startCommand(["serve", "--data", data, "--printer-url", device.url]);
-    const url = `${server.origin}/api`;
-    const as = (who: keyof typeof sessions) => new Person(overHttp(url), sessions[who]);
-    return { server, ana: await printingPatron(url, as("staff"), as("ana"), topUp) };
-  }
+test(
+  "a server killed in the middle of a job neither loses it nor charges twice",
+  { timeout: 180_000 },
+  async () => {
+    const device = await ippEvePrinter({ duplex: true });
+    const data = emptyFolder();
+    const sessions = await visit({ data }, async (library) => ({
+      staff: await addAccount(library, { role: "staff" }),
+      ana: await addAccount(library),
+    }));
+    async function start(topUp: number) {
+      const server = await startCommand(["serve", "--data", data, "--printer-url", device.url]);
+      const url = `${server.origin}/api`;
+      const as = (who: keyof typeof sessions) => new Person(overHttp(url), sessions[who]);
+      return { server, ana: await printingPatron(url, as("staff"), as("ana"), topUp) };
+    }
 
-  const before = await start(100);
-  const job = await before.ana.send(pdf, { key: "first" });
-  await before.ana.send(pdf);
-  await expect.poll(device.printed, PATIENTLY).toHaveLength(1);
-  await before.server.stop("SIGKILL");
+    const before = await start(100);
+    const job = await before.ana.send(pdf, { key: "first" });
+    await before.ana.send(pdf);
+    await expect.poll(device.printed, PATIENTLY).toHaveLength(1);
+    await before.server.stop("SIGKILL");
 
-  const { ana } = await start(0);
-  expect(await ana.send(pdf, { key: "first" })).toEqual(job);
-  device.finish("well");
-  await expect.poll(ana.statuses, PATIENTLY).toEqual(["done", "done"]);
-  expect([device.printed().length, await ana.balance()]).toEqual([2, 40]);
-});
+    const { ana } = await start(0);
+    expect(await ana.send(pdf, { key: "first" })).toEqual(job);
+    device.finish("well");
+    await expect.poll(ana.statuses, PATIENTLY).toEqual(["done", "done"]);
+    expect([device.printed().length, await ana.balance()]).toEqual([2, 40]);
+  },
+);

@@ -74,8 +74,8 @@ export async function startCommand(args: string[], setting: Setting = {}) {
     nobody,
     signIn: enter(accountCalls.signIn),
     register: enter(accountCalls.register),
-    stop() {
-      child.kill("SIGTERM");
+    stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
       return ended;
     },
   };

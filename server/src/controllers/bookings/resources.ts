@@ -9,6 +9,7 @@ import {
 import { flag } from "../../models/flags";
 import { newId } from "../../models/ids";
 import { notFound, Refusal } from "../../rules/refusal";
+import { placeOf } from "../floors/places";
 import type { Scope } from "../library";
 import { notify } from "../notices";
 import { liveBookingsOf } from "./records";
@@ -29,28 +30,6 @@ export const readResource = async (scope: Scope, id: string): Promise<Resource> 
   resourceView(
     await inUse(scope).selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound),
   );
-
-/** A pin settles the floor. */
-async function placeOf({ db }: Scope, { floorId, pinId }: ResourceChange) {
-  if (pinId) {
-    const pin = await db
-      .selectFrom("pins")
-      .select("floorId")
-      .where("id", "=", pinId)
-      .executeTakeFirst();
-    if (!pin) throw Refusal.ofField("pinId", "No such pin");
-    if (floorId && floorId !== pin.floorId) throw Refusal.ofField("pinId", "Not on that floor");
-    return { floorId: pin.floorId, pinId };
-  }
-  if (floorId) {
-    await db
-      .selectFrom("floors")
-      .select("id")
-      .where("id", "=", floorId)
-      .executeTakeFirstOrThrow(() => Refusal.ofField("floorId", "No such floor"));
-  }
-  return { floorId: floorId ?? null, pinId: null };
-}
 
 export async function addResource(scope: Scope, wanted: NewResource): Promise<Resource> {
   const { count } = await inUse(scope)

@@ -31,13 +31,22 @@ function groupMatch(parts: string[], place: Place, prefix: boolean): Match {
   return { any: [word(joined, true), { all: apart }] };
 }
 
-/** What a query matches, best first. A title counts in the first tier that it is in. */
-export function tiersOf(query: string): Match[] {
-  if (!query) return [{ any: ITEM_FORMATS.map((format) => ({ token: formatToken(format) })) }];
+interface Matches {
+  /** Best first. A title counts in the first tier that it is in. */
+  tiers: Match[];
+  /** The same titles in the parts that are quickest to count. */
+  everyMatch: Match[];
+}
+
+const plainly = (...tiers: Match[]): Matches => ({ tiers, everyMatch: tiers });
+
+export function matchesOf(query: string): Matches {
+  if (!query)
+    return plainly({ any: ITEM_FORMATS.map((format) => ({ token: formatToken(format) })) });
   const isbn = toIsbn13(query);
-  if (isbn) return [{ token: isbnToken(isbn) }];
+  if (isbn) return plainly({ token: isbnToken(isbn) });
   const groups = wordGroups(query);
-  if (!groups.length) return [];
+  if (!groups.length) return plainly();
 
   const keys = [keyOf(groups), keyWithoutArticle(groups)].filter((key) => key !== undefined);
   const allWords = (place: Place, prefix: boolean): Match => ({
@@ -47,11 +56,10 @@ export function tiersOf(query: string): Match[] {
   });
   // Whole words come before prefixes: "art" means art rather than artillery, and a common word
   // then fills the page without the cost of gathering every word that begins with it.
-  return [
-    ...keys.map((key) => ({ token: exactToken(key) })),
-    allWords(IN_TITLE, false),
-    allWords(IN_TITLE, true),
-    allWords(ANYWHERE, false),
-    allWords(ANYWHERE, true),
-  ];
+  const exact = keys.map((key) => ({ token: exactToken(key) }));
+  const anywhere = [allWords(ANYWHERE, false), allWords(ANYWHERE, true)];
+  return {
+    tiers: [...exact, allWords(IN_TITLE, false), allWords(IN_TITLE, true), ...anywhere],
+    everyMatch: [...anywhere, ...exact],
+  };
 }

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from "kysely";
 import type { Db } from "../store";
 import { type MatchSyntax, writeMatch } from "./match";
-import { narrowedBy, type TextIndex } from "./textIndex";
+import { narrowedBy, type Selection, type TextIndex } from "./textIndex";
 
 const TSQUERY: MatchSyntax = {
   token: (token, prefix) => `'${token}'${prefix ? ":*" : ""}`,
@@ -10,12 +10,17 @@ const TSQUERY: MatchSyntax = {
   except: " & !",
 };
 
+/** Fewer matches than these are simply sorted. */
+const FEW_MATCHES = 300;
 /** How far the index of ranks is walked, in the hope of filling a page with frequent words. */
 const WALKED_ROWS = 5000;
 
 async function ranksOf(db: Db, query: RawBuilder<{ rank: number }>) {
   return (await query.execute(db)).rows.map(({ rank }) => rank);
 }
+
+const matching = ({ match, narrowing }: Selection) =>
+  sql`words @@ ${writeMatch(match, TSQUERY)}::tsquery and ${narrowedBy(sql`rank`, narrowing)}`;
 
 export const postgresIndex: TextIndex = {
   async create(db) {
@@ -35,26 +40,27 @@ export const postgresIndex: TextIndex = {
     return false;
   },
 
-  async find(db, { match, narrowing, after, take, countUpTo }) {
-    const narrowed = narrowedBy(sql`rank`, narrowing);
-    const matches = sql`words @@ ${writeMatch(match, TSQUERY)}::tsquery`;
+  async ranks(db, selection, after, limit) {
     // "+ 0" keeps the planner off the index of ranks, which it would walk to its end for words
     // that are common alone and rare together.
-    const everyMatch = sql`select rank from listings
-      where ${matches} and rank + 0 > ${after} and ${narrowed}`;
-
-    const some = await ranksOf(db, sql`${everyMatch} limit ${countUpTo}`);
-    const count = some.length;
-    if (count < countUpTo || take === 0)
-      return { ranks: some.sort((a, b) => a - b).slice(0, take), count };
+    const everyMatch = sql`select rank from listings where ${matching(selection)} and rank + 0 > ${after}`;
+    const some = await ranksOf(db, sql`${everyMatch} limit ${FEW_MATCHES}`);
+    if (some.length < FEW_MATCHES) return some.sort((a, b) => a - b).slice(0, limit);
 
     const nearby = await ranksOf(
       db,
       sql`select rank from (
         select rank, words from listings where rank > ${after} order by rank limit ${WALKED_ROWS}
-      ) as walked where ${matches} and ${narrowed} order by rank limit ${take}`,
+      ) as walked where ${matching(selection)} order by rank limit ${limit}`,
     );
-    if (nearby.length === take) return { ranks: nearby, count };
-    return { ranks: await ranksOf(db, sql`${everyMatch} order by rank + 0 limit ${take}`), count };
+    if (nearby.length === limit) return nearby;
+    return ranksOf(db, sql`${everyMatch} order by rank + 0 limit ${limit}`);
+  },
+
+  async count(db, selection, upTo) {
+    const found = sql<{
+      rank: number;
+    }>`select rank from listings where ${matching(selection)} limit ${upTo}`;
+    return (await ranksOf(db, found)).length;
   },
 };

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Db } from "../store";
 import { fts5Query, PREFIX_LENGTHS } from "./fts5Query";
-import { type IndexedTitle, narrowedBy, type TextIndex } from "./textIndex";
+import { type IndexedTitle, narrowedBy, type Narrowing, type TextIndex } from "./textIndex";
 
 /** Pages merged in one step of compacting, during which no one else can write. */
 const PAGES_PER_STEP = 150;
@@ -16,6 +16,9 @@ async function totalChanges(db: Db) {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
   return rows[0]?.count ?? 0;
 }
+
+const matching = (query: string, narrowing: Narrowing) =>
+  sql`from words where words match ${query} and ${narrowedBy(sql`words.rowid`, narrowing)}`;
 
 export const sqliteIndex: TextIndex = {
   async create(db) {
@@ -46,17 +49,17 @@ export const sqliteIndex: TextIndex = {
     return (await totalChanges(db)) - before > 1;
   },
 
-  async find(db, { match, narrowing, after, take, countUpTo }) {
-    // One text instead of a thousand rows: making the rows would take longer than finding them.
-    const { rows } = await sql<{ ranks: string | null; count: number }>`
-      select group_concat(found) as ranks, count(*) as count from (
-        select words.rowid as found from words
-        where words match ${await fts5Query(db, match)} and words.rowid > cast(${after} as integer)
-          and ${narrowedBy(sql`words.rowid`, narrowing)}
-        order by words.rowid limit ${countUpTo})`.execute(db);
-    return {
-      ranks: rows[0]?.ranks?.split(",", take).map(Number) ?? [],
-      count: rows[0]?.count ?? 0,
-    };
+  async ranks(db, { match, narrowing }, after, limit) {
+    const { rows } = await sql<{ found: number }>`
+      select words.rowid as found ${matching(await fts5Query(db, match), narrowing)}
+        and words.rowid > cast(${after} as integer)
+      order by words.rowid limit ${limit}`.execute(db);
+    return rows.map(({ found }) => found);
+  },
+
+  async count(db, { match, narrowing }, upTo) {
+    const { rows } = await sql<{ count: number }>`select count(*) as count from (
+      select 1 ${matching(await fts5Query(db, match), narrowing)} limit ${upTo})`.execute(db);
+    return rows[0]?.count ?? 0;
   },
 };

@@ -14,15 +14,9 @@ export interface Narrowing {
   availableOnly: boolean;
 }
 
-export interface Lookup {
+export interface Selection {
   match: Match;
   narrowing: Narrowing;
-  /** Only ranks above this one. */
-  after: number;
-  /** How many ranks are wanted. */
-  take: number;
-  /** Where counting stops; at least `take`. */
-  countUpTo: number;
 }
 
 /** The one part of the catalogue that each database engine does in its own way. */
@@ -32,7 +26,9 @@ export interface TextIndex {
   replace(db: Db, removed: IndexedTitle[], added: IndexedTitle[]): Promise<void>;
   /** One short step of tidying after an import; false when nothing is left to do. */
   compact(db: Db, isFirstStep: boolean): Promise<boolean>;
-  find(db: Db, lookup: Lookup): Promise<{ ranks: number[]; count: number }>;
+  /** The lowest ranks above `after`, in order. */
+  ranks(db: Db, selection: Selection, after: number, limit: number): Promise<number[]>;
+  count(db: Db, selection: Selection, upTo: number): Promise<number>;
 }
 
 /** The filters, as a condition on a rank. */

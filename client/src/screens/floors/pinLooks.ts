@@ -10,7 +10,7 @@ const ICONS: Record<PinKind | Landmark, IconName> = {
   room: "meeting-room",
   pc: "computer",
   shelf: "menu-book",
-  service: "room-service",
+  service: "place",
   entrance: "login",
   help_desk: "help-outline",
   stairs: "stairs",

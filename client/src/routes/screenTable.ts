@@ -17,4 +17,4 @@ export interface ScreenEntry {
   staffRow?: IconName;
 }
 
-export type ScreenTable<Params> = Partial<Record<keyof Params, ScreenEntry>>;
+export type ScreenTable<Params> = Record<keyof Params, ScreenEntry>;

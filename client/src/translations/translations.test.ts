@@ -1,4 +1,4 @@
-import { LANGUAGES } from "@library-patron/contract";
+import { LANGUAGES, REFUSALS } from "@library-patron/contract";
 import { textsIn } from "./i18n";
 import { TOPICS } from "./topics";
 
@@ -31,6 +31,10 @@ describe.each(LANGUAGES)("in %s", (language) => {
 
   it("no text is blank", () => {
     expect(flatten(texts).filter(([, text]) => text.trim() === "")).toEqual([]);
+  });
+
+  it("every refusal code of the contract has a text", () => {
+    expect(Object.keys(REFUSALS).filter((code) => !(code in texts.refusals))).toEqual([]);
   });
 
   it("every singular has its plural", () => {

@@ -1,7 +1,6 @@
 import { Screen } from "../../../components/frames/Screen";
 import { useParams } from "../../../routes/navigation";
 import { deskApi } from "../../../services/desk";
-import { TopUp } from "../../printing/TopUp";
 import { Columns } from "../Columns";
 import { TopUp } from "../../printing/TopUp";
 import { LendStation } from "./LendStation";

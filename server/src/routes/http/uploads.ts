@@ -46,9 +46,9 @@ async function spool(request: FastifyRequest, maxBytes: number, path: string) {
       }
     }
   } catch (error) {
-    // The multipart parser's complaints are plain errors, unlike the disk's and Fastify's.
-    const isOthers = !(error instanceof Error) || "code" in error;
-    throw isOthers ? error : Refusal.ofField("body", error.message);
+    // The multipart parser's complaints have no code, unlike the disk's and Fastify's.
+    const isSenders = error instanceof Error && (!("code" in error) || error.code === "ECONNRESET");
+    throw isSenders ? Refusal.ofField("body", error.message) : error;
   }
   if (fileName === undefined) throw Refusal.ofField("file", "Attach a file");
   return { fields: Object.fromEntries(fields), fileName };

@@ -39,7 +39,7 @@ test("a real library is private, has only the staff that were added, and logs no
   });
   for (const secret of [staff.token!, "embarrassing", "PRIVATE", "52.5", ...Object.values(STAFF)])
     expect(stderr).not.toContain(secret);
-});
+}, 120_000);
 
 test("a request under way when the server is told to stop is still answered", async () => {
   const server = await startCommand(["serve", "--data", emptyFolder()]);

@@ -27,9 +27,13 @@ export async function deleteAccount(scope: CallerScope): Promise<User> {
   await db.updateTable("activity").set({ note: null }).where("patronId", "=", user.id).execute();
   await db.deleteFrom("checkInEvents").where("callerId", "=", user.id).execute();
   await db.deleteFrom("storedAnswers").where("callerId", "=", user.id).execute();
+  // Staff's answers name patrons, and a patron's answers name the adviser whom they booked.
+  const staff = db.selectFrom("users").select("id").where("role", "=", "staff");
+  const advised = db.selectFrom("consultSlots").select("id").where("staffId", "=", user.id);
+  const wasAdviser = await advised.limit(1).executeTakeFirst();
   await db
     .deleteFrom("storedAnswers")
-    .where("callerId", "in", db.selectFrom("users").select("id").where("role", "=", "staff"))
+    .$if(!wasAdviser, (answers) => answers.where("callerId", "in", staff))
     .where("answer", "like", `%${user.id}%`)
     .execute();
   await forgetFailures(db, user.email);

@@ -29,7 +29,7 @@ test("acceptance 11: an area whose latest reading is 45 minutes old shows Stale"
   expect(await card(page, "Hall").innerText()).not.toContain("Stale");
   await inspect(page, "conditions-list");
 
-  await button(page, "Hall").click();
+  await card(page, "Hall").getByText("Humidity").click();
   await see(page, "Noise: from 35 to 59 dB");
   await inspect(page, "conditions-area");
   await tab(page, "Temperature").click();

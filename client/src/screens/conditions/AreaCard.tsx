@@ -1,6 +1,6 @@
 import type { Area } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable } from "react-native";
 import { ListCard } from "../../components/cards/ListCard";
 import { useAccount } from "../../hooks/useHome";
 import { MeasureGrid } from "./MeasureGrid";
@@ -18,9 +18,15 @@ export function AreaCard({ area, onPress }: { area: Area; onPress?: () => void }
       onPress={onPress}
       footer={
         area.latest && (
-          <View className="border-t border-page pt-3">
+          // For thumbs only: keyboards and screen readers have the card's own button.
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPress}
+            className={`border-t border-page pt-3 ${onPress ? "active:opacity-70" : "web:cursor-auto"}`}
+          >
             <MeasureGrid reading={area.latest} stale={stale} />
-          </View>
+          </Pressable>
         )
       }
     />

@@ -35,7 +35,7 @@ export async function printingPatron(
     async send(bytes: Uint8Array, sending: Sending = {}) {
       const { fields = {}, name = "essay.pdf", key, path = printCalls.send.path } = sending;
       const body = new FormData();
-      body.append("file", new Blob([bytes]), name);
+      body.append("file", new Blob([new Uint8Array(bytes)]), name);
       for (const [field, value] of Object.entries(fields)) body.append(field, String(value));
       const response = await fetch(baseUrl + path, {
         method: "POST",

@@ -5,6 +5,7 @@ import { confirm } from "../../components/overlays/confirm";
 import { AppText } from "../../components/text/AppText";
 import { Figure } from "../../components/text/Figure";
 import { useAction } from "../../hooks/useAction";
+import { useNow } from "../../hooks/useNow";
 import { useParams } from "../../routes/navigation";
 import { eventsApi } from "../../services/events";
 import { EventCard } from "./EventCard";
@@ -13,6 +14,7 @@ import { seatsLeft } from "./seats";
 export function EventScreen() {
   const { t } = useTranslation();
   const params = useParams<"Event">();
+  const now = useNow();
   const join = useAction(eventsApi.endpoints.joinEvent);
   const leave = useAction(eventsApi.endpoints.leaveEvent);
 
@@ -26,7 +28,8 @@ export function EventScreen() {
         <>
           <EventCard event={event} />
           {event.description ? <AppText>{event.description}</AppText> : null}
-          {!event.cancelled && (
+          {Date.parse(event.end) <= now && <AppText bold>{t("refusals.event_over")}</AppText>}
+          {!event.cancelled && Date.parse(event.end) > now && (
             <>
               <Figure
                 value={seatsLeft(event)}

@@ -1,5 +1,5 @@
 import { DAY, demoCalls, isDueSoon, DEFAULT_SETTINGS } from "@library-patron/contract";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { loadUserByEmail } from "../controllers/accounts/profile";
 import { signIn } from "../controllers/accounts/sessions";
 import { settleExpiries } from "../controllers/circulation/expiry";
@@ -45,6 +45,20 @@ test.each([0, 0.9, 45.9])("every state of a loan shows %d days after seeding", a
   expect(reservations.map(({ status }) => status)).toEqual(["ready", "waiting"]);
   const titles = await scope.db.selectFrom("items").select("id").execute();
   expect(titles.length).toBeGreaterThanOrEqual(200);
+});
+
+test.each([
+  ["Europe/Berlin", "2030-03-30T22:55:00Z"],
+  ["Asia/Kathmandu", "2030-06-01T18:20:00Z"],
+  ["America/Los_Angeles", "2030-11-03T08:45:00Z"],
+  ["Pacific/Auckland", "2030-01-06T21:00:00Z"],
+])("the demo can be made in %s at %s", async (timeZone, at) => {
+  vi.stubEnv("TZ", timeZone);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const { settings } = await readScope(await demoAt(emptyFolder(), Date.parse(at)));
+  // Node may know a zone by an older name.
+  const known = new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+  expect(settings.timeZone).toBe(known);
 });
 
 test("a demo that others can reach no longer takes the known passwords", async () => {

@@ -4,9 +4,9 @@ import { ROW_HEIGHT, type GridColumn } from "./gridModel";
 
 const LOOKS = {
   free: "active:bg-booked/40",
-  offered: "rounded-md border-2 border-page bg-good active:opacity-70",
-  taken: "rounded-md border-2 border-page bg-card",
-  own: "rounded-md border-2 border-page bg-booked active:opacity-70",
+  offered: "rounded-md border border-page bg-good active:opacity-70",
+  taken: "rounded-md border border-page bg-card",
+  own: "rounded-md border border-page bg-booked active:opacity-70",
 };
 
 /** One column of a time grid: its blocks, the veil over the past and the line at the present. */

@@ -14,17 +14,29 @@ interface Props {
   /** The value as it is shown, with its unit. */
   text?: string;
   disabled?: boolean;
+  /** Puts the label above, to stand in a row with other fields. */
+  stacked?: boolean;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, text, disabled }: Props) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  text,
+  disabled,
+  stacked,
+}: Props) {
   const { t } = useTranslation();
   return (
     <View
       role="group"
       aria-label={label}
-      className="flex-row flex-wrap items-center justify-between gap-x-3"
+      className={stacked ? "gap-1.5" : "flex-row flex-wrap items-center justify-between gap-x-3"}
     >
-      <AppText bold className="shrink">
+      <AppText bold variant={stacked ? "small" : "body"} className="shrink">
         {label}
       </AppText>
       <View className={`flex-row items-center ${useFieldBox(false)}`}>

@@ -3,8 +3,7 @@ import { useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "../../components/buttons/Button";
-import { ButtonRow } from "../../components/buttons/ButtonRow";
+import { IconButton } from "../../components/buttons/IconButton";
 import { DateField } from "../../components/fields/DateField";
 import { Stepper } from "../../components/fields/Stepper";
 import { Strip } from "../../components/fields/Strip";
@@ -39,10 +38,16 @@ export function AvailabilityScreen() {
   return (
     <View className={`flex-1 gap-2 pt-2 ${column("wide")}`}>
       <Strip label={t("bookings.date")} options={days} value={date} onChange={setChosen} />
-      <ButtonRow>
-        <DateField label={t("bookings.freeAt")} mode="time" value={time} onChange={setTime} />
+      <View className="flex-row flex-wrap items-end gap-2">
+        <View className="min-w-36 flex-1">
+          <DateField label={t("bookings.freeAt")} mode="time" value={time} onChange={setTime} />
+        </View>
+        {time ? (
+          <IconButton icon="close" label={t("bookings.anyTime")} onPress={() => setTime("")} />
+        ) : null}
         {kind === "room" && (
           <Stepper
+            stacked
             label={t("bookings.people")}
             value={people}
             onChange={setPeople}
@@ -50,10 +55,7 @@ export function AvailabilityScreen() {
             max={MAX_ROOM_CAPACITY}
           />
         )}
-      </ButtonRow>
-      {time ? (
-        <Button variant="outlined" label={t("bookings.anyTime")} onPress={() => setTime("")} />
-      ) : null}
+      </View>
       <QueryView query={query}>
         {(availability) => <ResourceGrid availability={availability} time={time} />}
       </QueryView>

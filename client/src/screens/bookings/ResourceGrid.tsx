@@ -58,7 +58,7 @@ export function ResourceGrid({ availability: { date, resources, minutesLeft }, t
       <TimeGrid
         times={slots.map(format.time)}
         columns={columns}
-        minColumnWidth={100}
+        minColumnWidth={shown[0]?.kind === "room" ? 116 : 88}
         focusRow={focusRow}
       />
       {choice && <BookDialog {...choice} onClose={() => setChoice(undefined)} />}

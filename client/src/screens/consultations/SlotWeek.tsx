@@ -62,7 +62,7 @@ export function SlotWeek({ from, slots, onChoose }: Props) {
       <TimeGrid
         times={TIMES}
         columns={columns}
-        minColumnWidth={48}
+        minColumnWidth={44}
         focusRow={Math.floor(Math.min(...rows))}
       />
     </>

@@ -5,11 +5,10 @@ import { FormChoice } from "../../components/forms/FormChoice";
 import { FormNumber } from "../../components/forms/FormNumber";
 import { FormSwitch } from "../../components/forms/FormSwitch";
 import { FormText } from "../../components/forms/FormText";
-import { AppText } from "../../components/text/AppText";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { bookingsApi } from "../../services/bookings";
 import { PlaceFields } from "../floors/PlaceFields";
-import { LinkEditor } from "../links/LinkEditor";
+import { RecordEditor } from "../links/RecordEditor";
 
 const BLANK = {
   kind: "room",
@@ -27,9 +26,9 @@ export function ResourceForm({ resource }: { resource?: Resource }) {
   const kinds = RESOURCE_KINDS.map((value) => ({ value, label: t(`bookings.kinds.${value}`) }));
   const { addResource, changeResource, removeResource } = bookingsApi.endpoints;
   return (
-    <LinkEditor
+    <RecordEditor
       form={form}
-      saved={resource}
+      saved={resource && { ...resource, consequence: t("events.deleteTells") }}
       add={addResource}
       change={changeResource}
       remove={removeResource}
@@ -47,11 +46,6 @@ export function ResourceForm({ resource }: { resource?: Resource }) {
         </>
       )}
       <PlaceFields form={form} kinds={[kind]} />
-      {resource && (
-        <AppText variant="small" tone="muted">
-          {t("events.deleteTells")}
-        </AppText>
-      )}
-    </LinkEditor>
+    </RecordEditor>
   );
 }

@@ -5,12 +5,11 @@ import { FormNumber } from "../../components/forms/FormNumber";
 import { FormText } from "../../components/forms/FormText";
 import { PeriodFields } from "../../components/forms/PeriodFields";
 import { EMPTY_PERIOD, typedPeriod, withPeriod } from "../../components/forms/period";
-import { AppText } from "../../components/text/AppText";
 import { useFormat } from "../../hooks/useFormat";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation } from "../../routes/navigation";
 import { eventsApi } from "../../services/events";
-import { LinkEditor } from "../links/LinkEditor";
+import { RecordEditor } from "../links/RecordEditor";
 
 export function EventForm({ event }: { event?: LibraryEvent }) {
   const { t } = useTranslation();
@@ -27,9 +26,9 @@ export function EventForm({ event }: { event?: LibraryEvent }) {
   });
   const { addEvent, changeEvent, cancelEvent } = eventsApi.endpoints;
   return (
-    <LinkEditor
+    <RecordEditor
       form={form}
-      saved={event && { id: event.id, name: title }}
+      saved={event && { id: event.id, name: title, consequence: t("events.deleteTells") }}
       add={addEvent}
       change={changeEvent}
       remove={cancelEvent}
@@ -54,11 +53,6 @@ export function EventForm({ event }: { event?: LibraryEvent }) {
       <FormText form={form} name="location" label={t("events.location")} />
       <FormNumber form={form} name="capacity" label={t("bookings.capacity")} />
       <PeriodFields form={form} severalDays />
-      {event && (
-        <AppText variant="small" tone="muted">
-          {t("events.deleteTells")}
-        </AppText>
-      )}
-    </LinkEditor>
+    </RecordEditor>
   );
 }

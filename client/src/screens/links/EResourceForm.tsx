@@ -5,7 +5,7 @@ import { FormText } from "../../components/forms/FormText";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { linksApi } from "../../services/links";
 import { ADDRESS_INPUT } from "./addressInput";
-import { LinkEditor } from "./LinkEditor";
+import { RecordEditor } from "./RecordEditor";
 
 const { body } = eResourceCalls.add;
 const schema = body.extend({
@@ -21,7 +21,7 @@ export function EResourceForm({ resource }: { resource?: EResource }) {
   const form = useSchemaForm(schema, { name, url, description, subjects: subjects.join(", ") });
   const { addEResource, changeEResource, removeEResource } = linksApi.endpoints;
   return (
-    <LinkEditor
+    <RecordEditor
       form={form}
       saved={resource}
       add={addEResource}
@@ -43,6 +43,6 @@ export function EResourceForm({ resource }: { resource?: EResource }) {
         hint={t("links.subjectsHint")}
         invalidText={t("links.subjectsInvalid")}
       />
-    </LinkEditor>
+    </RecordEditor>
   );
 }

@@ -4,7 +4,7 @@ import { FormText } from "../../components/forms/FormText";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { linksApi } from "../../services/links";
 import { ADDRESS_INPUT } from "./addressInput";
-import { LinkEditor } from "./LinkEditor";
+import { RecordEditor } from "./RecordEditor";
 
 export function GuideForm({ guide }: { guide?: Guide }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function GuideForm({ guide }: { guide?: Guide }) {
   const form = useSchemaForm(guideCalls.add.body, { title, url });
   const { addGuide, changeGuide, removeGuide } = linksApi.endpoints;
   return (
-    <LinkEditor
+    <RecordEditor
       form={form}
       saved={guide && { id: guide.id, name: title }}
       add={addGuide}
@@ -21,6 +21,6 @@ export function GuideForm({ guide }: { guide?: Guide }) {
     >
       <FormText form={form} name="title" label={t("links.title")} />
       <FormText form={form} label={t("links.url")} {...ADDRESS_INPUT} />
-    </LinkEditor>
+    </RecordEditor>
   );
 }

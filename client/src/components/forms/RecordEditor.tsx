@@ -1,29 +1,30 @@
 import type { ReactNode } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { confirm } from "../../components/overlays/confirm";
-import { showToast } from "../../components/overlays/toast";
-import { ActionMessage } from "../../components/status/ActionMessage";
+import { Button } from "../buttons/Button";
+import { confirm } from "../overlays/confirm";
+import { showToast } from "../overlays/toast";
+import { ActionMessage } from "../status/ActionMessage";
 import { useAction } from "../../hooks/useAction";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useAppNavigation } from "../../routes/navigation";
 
 type Endpoint<Given> = Parameters<typeof useAction<Given, unknown>>[0];
 type ById = { params: { id: string } };
+type Saved = { id: string; name: string; consequence?: string };
 
 interface Props<Typed extends FieldValues, Body> {
   form: UseFormReturn<Typed, unknown, Body>;
-  /** Absent for a new link. */
-  saved?: { id: string; name: string };
+  /** Absent for a new record. `consequence` is added to the question before deleting. */
+  saved?: Saved;
   add: Endpoint<{ body: NoInfer<Body> }>;
   change: Endpoint<ById & { body: NoInfer<Body> }>;
   remove: Endpoint<ById>;
   children: ReactNode;
 }
 
-/** Saves or removes the e-resource or guide whose fields are its children, and goes back. */
-export function LinkEditor<Typed extends FieldValues, Body>({
+/** Saves or removes the record whose fields are its children, and goes back. */
+export function RecordEditor<Typed extends FieldValues, Body>({
   form,
   saved,
   children,
@@ -48,9 +49,9 @@ export function LinkEditor<Typed extends FieldValues, Body>({
   const submit = form.handleSubmit((body) =>
     saved ? change.run({ params: { id: saved.id }, body }) : add.run({ body }),
   );
-  async function askToRemove({ id, name }: { id: string; name: string }) {
+  async function askToRemove({ id, name, consequence }: Saved) {
     const title = t("links.removeTitle", { name });
-    if (await confirm({ title, confirmLabel: t("common.delete") }))
+    if (await confirm({ title, message: consequence, confirmLabel: t("common.delete") }))
       await remove.run({ params: { id } });
   }
 

@@ -70,7 +70,9 @@ export async function startCommand(args: string[], setting: Setting = {}) {
       new Person(transport, await nobody.call(call, { body: { email, password } }));
   return {
     origin,
+    pid: child.pid,
     printed,
+    transport,
     nobody,
     signIn: enter(accountCalls.signIn),
     register: enter(accountCalls.register),

@@ -8,7 +8,7 @@ import { FormText } from "../../components/forms/FormText";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { bookingsApi } from "../../services/bookings";
 import { PlaceFields } from "../floors/PlaceFields";
-import { RecordEditor } from "../links/RecordEditor";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 
 const BLANK = {
   kind: "room",

@@ -9,7 +9,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation } from "../../routes/navigation";
 import { eventsApi } from "../../services/events";
-import { RecordEditor } from "../links/RecordEditor";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 
 export function EventForm({ event }: { event?: LibraryEvent }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { FormText } from "../../components/forms/FormText";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { linksApi } from "../../services/links";
 import { ADDRESS_INPUT } from "./addressInput";
-import { RecordEditor } from "./RecordEditor";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 
 export function GuideForm({ guide }: { guide?: Guide }) {
   const { t } = useTranslation();

@@ -1,27 +1,27 @@
-import { AreaEditorScreen } from "../../screens/conditions/AreaEditorScreen";
+import { EditAreaScreen } from "../../screens/conditions/EditAreaScreen";
 import { AreaScreen } from "../../screens/conditions/AreaScreen";
 import { ConditionsScreen } from "../../screens/conditions/ConditionsScreen";
-import { StaffAreasScreen } from "../../screens/conditions/StaffAreasScreen";
+import { ManageAreasScreen } from "../../screens/conditions/ManageAreasScreen";
 import type { ScreenTable } from "../screenTable";
 
 export type ConditionParams = {
   Conditions: undefined;
   Area: { id: string };
-  StaffAreas: undefined;
-  AreaEditor: { id?: string } | undefined;
+  ManageAreas: undefined;
+  EditArea: { id?: string } | undefined;
 };
 
 export const conditionScreens: ScreenTable<ConditionParams> = {
   Conditions: { component: ConditionsScreen, title: "more.rows.Conditions", path: "conditions" },
   Area: { component: AreaScreen, title: "conditions.area", path: "conditions/:id" },
-  StaffAreas: {
-    component: StaffAreasScreen,
+  ManageAreas: {
+    component: ManageAreasScreen,
     title: "conditions.areas",
     path: "staff/areas",
     staffRow: "sensors",
   },
-  AreaEditor: {
-    component: AreaEditorScreen,
+  EditArea: {
+    component: EditAreaScreen,
     title: "conditions.area",
     path: "staff/area",
     staff: true,

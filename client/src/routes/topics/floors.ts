@@ -1,32 +1,32 @@
-import { FloorEditorScreen } from "../../screens/floors/editor/FloorEditorScreen";
-import { PinEditorScreen } from "../../screens/floors/editor/PinEditorScreen";
-import { StaffFloorsScreen } from "../../screens/floors/editor/StaffFloorsScreen";
+import { EditFloorScreen } from "../../screens/floors/editor/EditFloorScreen";
+import { EditPinScreen } from "../../screens/floors/editor/EditPinScreen";
+import { ManageFloorsScreen } from "../../screens/floors/editor/ManageFloorsScreen";
 import { FloorPlanScreen } from "../../screens/floors/FloorPlanScreen";
 import type { ScreenTable } from "../screenTable";
 
 export type FloorParams = {
   FloorPlan: { pinId?: string } | undefined;
-  StaffFloors: undefined;
-  FloorEditor: { id?: string } | undefined;
-  PinEditor: { floorId: string; id?: string };
+  ManageFloors: undefined;
+  EditFloor: { id?: string } | undefined;
+  EditPin: { floorId: string; id?: string };
 };
 
 export const floorScreens: ScreenTable<FloorParams> = {
   FloorPlan: { component: FloorPlanScreen, title: "more.rows.FloorPlan", path: "floor-plans" },
-  StaffFloors: {
-    component: StaffFloorsScreen,
+  ManageFloors: {
+    component: ManageFloorsScreen,
     title: "floors.floorsAndPins",
     path: "staff/floors",
     staffRow: "layers",
   },
-  FloorEditor: {
-    component: FloorEditorScreen,
+  EditFloor: {
+    component: EditFloorScreen,
     title: "floors.floor",
     path: "staff/floor",
     staff: true,
   },
-  PinEditor: {
-    component: PinEditorScreen,
+  EditPin: {
+    component: EditPinScreen,
     title: "floors.pin",
     path: "staff/floors/:floorId/pin",
     staff: true,

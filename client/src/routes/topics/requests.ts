@@ -3,8 +3,8 @@ import { RequestsScreen } from "../../screens/requests/RequestsScreen";
 import type { ScreenTable } from "../screenTable";
 
 export type RequestParams = {
-  /** `title` is what was searched for in vain; an ISBN goes into the ISBN field. */
-  Requests: { title?: string } | undefined;
+  /** The form starts with what was looked for in vain. */
+  Requests: { title?: string; isbn?: string } | undefined;
   RequestQueue: undefined;
 };
 

@@ -8,7 +8,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useNow } from "../../hooks/useNow";
 import { useAppNavigation } from "../../routes/navigation";
-import { BookDialog } from "./BookDialog";
+import { BookModal } from "./BookModal";
 import { isFreeAt, resourceColumn, type ListedResource } from "./resourceColumns";
 
 interface Props {
@@ -61,7 +61,7 @@ export function ResourceGrid({ availability: { date, resources, minutesLeft }, t
         minColumnWidth={shown[0]?.kind === "room" ? 116 : 88}
         focusRow={focusRow}
       />
-      {choice && <BookDialog {...choice} onClose={() => setChoice(undefined)} />}
+      {choice && <BookModal {...choice} onClose={() => setChoice(undefined)} />}
     </>
   );
 }

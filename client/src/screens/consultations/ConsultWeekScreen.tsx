@@ -10,7 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { useParams } from "../../routes/navigation";
 import { consultationsApi } from "../../services/consultations";
-import { ConsultDialog } from "./ConsultDialog";
+import { ConsultModal } from "./ConsultModal";
 import { SlotWeek } from "./SlotWeek";
 
 export function ConsultWeekScreen() {
@@ -48,7 +48,7 @@ export function ConsultWeekScreen() {
       <QueryView query={query}>
         {({ results }) => <SlotWeek from={from} slots={results} onChoose={setChosen} />}
       </QueryView>
-      {chosen && <ConsultDialog slot={chosen} onClose={() => setChosen(undefined)} />}
+      {chosen && <ConsultModal slot={chosen} onClose={() => setChosen(undefined)} />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOffline } from "../../hooks/useOffline";
 import { messagesApi } from "../../services/messages";
 import { Exchange } from "./Exchange";
-import { ReplyDialog } from "./ReplyDialog";
+import { ReplyModal } from "./ReplyModal";
 
 export function InboxScreen() {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function InboxScreen() {
         empty={{ icon: "inbox", title: t(`messages.folderEmpty.${folder}`) }}
       />
       {answering && (
-        <ReplyDialog
+        <ReplyModal
           message={answering}
           draft={drafts[answering.id] ?? ""}
           onClose={(draft) => {

@@ -26,7 +26,7 @@ import { requestsApi } from "../../services/requests";
 const BLANK = { title: "", author: "", isbn: "", neededBy: "", notes: "", reason: "", format: "" };
 
 /** Both forms. They share title, author and ISBN, so switching between them loses nothing. */
-export function RequestForm({ sought = "" }: { sought?: string }) {
+export function RequestForm({ sought }: { sought: { title: string; isbn: string } }) {
   const { t } = useTranslation();
   const { timeZone } = useSettings();
   const now = useNow();
@@ -42,7 +42,7 @@ export function RequestForm({ sought = "" }: { sought?: string }) {
   const form = useSchemaForm(schema, {
     ...BLANK,
     kind: "interlibrary",
-    [cleanIsbn(sought) ? "isbn" : "title"]: sought,
+    ...(cleanIsbn(sought.title) ? { isbn: sought.title } : sought),
   });
   const kind = form.watch("kind");
   useLeaveGuard(Object.keys(form.formState.dirtyFields).some((name) => name !== "kind"));

@@ -8,7 +8,7 @@ import { resultsOf } from "../../components/frames/query";
 import { QueryList } from "../../components/frames/QueryList";
 import { useOffline } from "../../hooks/useOffline";
 import { requestsApi } from "../../services/requests";
-import { DecisionDialog, type Decision } from "./DecisionDialog";
+import { DecisionModal, type Decision } from "./DecisionModal";
 import { RequestCard } from "./RequestCard";
 
 export function RequestQueueScreen() {
@@ -48,7 +48,7 @@ export function RequestQueueScreen() {
         }}
         empty={{ icon: "rule", title: t("requests.queueEmpty") }}
       />
-      {decision && <DecisionDialog {...decision} onClose={() => setDecision(undefined)} />}
+      {decision && <DecisionModal {...decision} onClose={() => setDecision(undefined)} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { RequestForm } from "./RequestForm";
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const title = useParams<"Requests">()?.title;
+  const { title = "", isbn = "" } = useParams<"Requests">() ?? {};
   return (
     <QueryList
       query={requestsApi.useOwnRequestsInfiniteQuery()}
@@ -18,7 +18,7 @@ export function RequestsScreen() {
       renderRow={(request) => <RequestCard request={request} />}
       header={
         <>
-          <RequestForm key={title} sought={title} />
+          <RequestForm key={title + isbn} sought={{ title, isbn }} />
           <Section title={t("requests.yours")}>{null}</Section>
         </>
       }

@@ -18,7 +18,7 @@ export function FloorContents({ floor }: { floor: Floor }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const upload = useAction(floorsApi.endpoints.uploadPlan, { inline: true });
-  const editPin = (id?: string) => navigation.navigate("PinEditor", { floorId: floor.id, id });
+  const editPin = (id?: string) => navigation.navigate("EditPin", { floorId: floor.id, id });
 
   async function choosePlan() {
     const file = await pickFile(PLAN_TYPES);

@@ -10,7 +10,7 @@ import { QueryView } from "../../../components/frames/QueryView";
 import { AppText } from "../../../components/text/AppText";
 import { useAction } from "../../../hooks/useAction";
 import { floorsApi } from "../../../services/floors";
-import { ShelfRangeDialog } from "./ShelfRangeDialog";
+import { ShelfRangeModal } from "./ShelfRangeModal";
 
 /** The locations and shelf marks that lead to one shelf pin. */
 export function ShelfRanges({ pinId }: { pinId: string }) {
@@ -53,7 +53,7 @@ export function ShelfRanges({ pinId }: { pinId: string }) {
         variant="outlined"
         onPress={() => setAdding(true)}
       />
-      {adding && <ShelfRangeDialog pinId={pinId} onClose={() => setAdding(false)} />}
+      {adding && <ShelfRangeModal pinId={pinId} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

@@ -18,7 +18,7 @@ interface Props {
   onClose: (draft: string) => void;
 }
 
-export function ReplyDialog({ message, draft, onClose }: Props) {
+export function ReplyModal({ message, draft, onClose }: Props) {
   const { t } = useTranslation();
   const form = useSchemaForm(messageCalls.reply.body, { reply: draft });
   const reply = useAction(messagesApi.endpoints.replyToMessage, {

@@ -6,10 +6,10 @@ import { QueryList } from "../../../components/frames/QueryList";
 import { useAppNavigation } from "../../../routes/navigation";
 import { floorsApi } from "../../../services/floors";
 
-export function StaffFloorsScreen() {
+export function ManageFloorsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const edit = (id?: string) => navigation.navigate("FloorEditor", { id });
+  const edit = (id?: string) => navigation.navigate("EditFloor", { id });
   return (
     <QueryList
       query={floorsApi.useFloorsQuery()}

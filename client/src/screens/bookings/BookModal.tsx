@@ -20,7 +20,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function BookDialog({ resource, start, onClose }: Props) {
+export function BookModal({ resource, start, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();

@@ -14,7 +14,7 @@ export interface Decision {
   status: DecisionStatus;
 }
 
-export function DecisionDialog({ request, status, onClose }: Decision & { onClose: () => void }) {
+export function DecisionModal({ request, status, onClose }: Decision & { onClose: () => void }) {
   const { t } = useTranslation();
   const form = useSchemaForm(requestCalls.decide.body, {
     status,

@@ -8,7 +8,7 @@ import { useAction } from "../../../hooks/useAction";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { floorsApi } from "../../../services/floors";
 
-export function ShelfRangeDialog({ pinId, onClose }: { pinId: string; onClose: () => void }) {
+export function ShelfRangeModal({ pinId, onClose }: { pinId: string; onClose: () => void }) {
   const { t } = useTranslation();
   const form = useSchemaForm(shelfRangeFields, { location: "", firstMark: "", lastMark: "" });
   const add = useAction(floorsApi.endpoints.createShelfRange, { inline: true, onSuccess: onClose });

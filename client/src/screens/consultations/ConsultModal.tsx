@@ -13,7 +13,7 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation } from "../../routes/navigation";
 import { consultationsApi } from "../../services/consultations";
 
-export function ConsultDialog({ slot, onClose }: { slot: ConsultSlot; onClose: () => void }) {
+export function ConsultModal({ slot, onClose }: { slot: ConsultSlot; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();

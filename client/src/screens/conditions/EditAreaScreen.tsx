@@ -4,8 +4,8 @@ import { conditionsApi } from "../../services/conditions";
 import { MissingRecord } from "../floors/editor/MissingRecord";
 import { AreaForm } from "./AreaForm";
 
-export function AreaEditorScreen() {
-  const id = useParams<"AreaEditor">()?.id;
+export function EditAreaScreen() {
+  const id = useParams<"EditArea">()?.id;
   const query = conditionsApi.useAreasQuery();
   return (
     <Screen query={query}>

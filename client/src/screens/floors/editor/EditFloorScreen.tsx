@@ -4,8 +4,8 @@ import { floorsApi } from "../../../services/floors";
 import { FloorForm } from "./FloorForm";
 import { MissingRecord } from "./MissingRecord";
 
-export function FloorEditorScreen() {
-  const id = useParams<"FloorEditor">()?.id;
+export function EditFloorScreen() {
+  const id = useParams<"EditFloor">()?.id;
   const query = floorsApi.useFloorsQuery();
   return (
     <Screen query={query}>

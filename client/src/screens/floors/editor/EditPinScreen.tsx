@@ -4,8 +4,8 @@ import { floorsApi } from "../../../services/floors";
 import { MissingRecord } from "./MissingRecord";
 import { PinForm } from "./PinForm";
 
-export function PinEditorScreen() {
-  const { floorId, id } = useParams<"PinEditor">();
+export function EditPinScreen() {
+  const { floorId, id } = useParams<"EditPin">();
   const query = floorsApi.useFloorsQuery();
   return (
     <Screen query={query}>

@@ -6,10 +6,10 @@ import { QueryList } from "../../components/frames/QueryList";
 import { useAppNavigation } from "../../routes/navigation";
 import { conditionsApi } from "../../services/conditions";
 
-export function StaffAreasScreen() {
+export function ManageAreasScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const edit = (id?: string) => navigation.navigate("AreaEditor", { id });
+  const edit = (id?: string) => navigation.navigate("EditArea", { id });
   return (
     <QueryList
       query={conditionsApi.useAreasQuery()}

@@ -1,26 +1,33 @@
-import { toIso, type Home } from "@library-patron/contract";
+import { toIso, type Home, type Notice } from "@library-patron/contract";
 import { readUser } from "./accounts/profile";
-import { bookingsForHome } from "./bookings/forHome";
-import { listOpenLoans } from "./circulation/loans";
+import { listLiveBookings } from "./bookings/booking";
+import { raiseDueNotices } from "./circulation/dueNotices";
+import { loanViewer } from "./circulation/loans";
 import { listLiveReservations } from "./circulation/reservations";
-import { conditionsForHome } from "./conditions/forHome";
-import { consultationsForHome } from "./consultations/forHome";
-import { eventsForHome } from "./events/forHome";
-import type { CallerScope } from "./library";
-import { listNotices } from "./notices";
+import { listAreas } from "./conditions/areas";
+import { listOwnConsultations } from "./consultations/slots";
+import { nextRegisteredEvent } from "./events/events";
+import type { CallerScope, Library } from "./library";
+import { countUnreadNotices, listNotices } from "./notices";
 
-export async function readHome(scope: CallerScope): Promise<Home> {
-  const { now, settings, caller } = scope;
+export async function readHome(library: Library, scope: CallerScope): Promise<Home> {
+  const user = await readUser(scope, scope.caller.id);
+  const loans = await raiseDueNotices(library, scope, user);
   return {
-    now: toIso(now),
-    settings,
-    user: await readUser(scope, caller.id),
-    loans: await listOpenLoans(scope, caller.id),
-    reservations: await listLiveReservations(scope, caller.id),
-    unreadNotices: (await listNotices(scope)).filter((notice) => !notice.read).length,
-    ...(await bookingsForHome(scope)),
-    ...(await consultationsForHome(scope)),
-    ...(await eventsForHome(scope)),
-    ...(await conditionsForHome(scope)),
+    now: toIso(scope.now),
+    settings: scope.settings,
+    user,
+    loans: loans.map(loanViewer(scope)),
+    reservations: await listLiveReservations(scope, user.id),
+    unreadNotices: await countUnreadNotices(scope),
+    bookings: await listLiveBookings(scope),
+    consultations: await listOwnConsultations(scope),
+    nextEvent: await nextRegisteredEvent(scope),
+    favouriteAreas: await listAreas(scope, user.favouriteAreaIds),
   };
+}
+
+export async function readNotices(library: Library, scope: CallerScope): Promise<Notice[]> {
+  await raiseDueNotices(library, scope, await readUser(scope, scope.caller.id));
+  return listNotices(scope);
 }

@@ -39,3 +39,23 @@ test("a hold is announced, and so is its expiry, unless that kind is off", async
   advance(4 * DAY);
   expect(await kinds(ben)).toEqual(["pickup_expired"]);
 });
+
+test("a kind that is off still withdraws the notice that it would replace", async () => {
+  const { ana, staff, barcode, advance } = await libraryWithLoan();
+  await ana.call(accountCalls.change, { body: { mutedNotices: ["due_soon", "return_confirmed"] } });
+  advance(19 * DAY);
+  expect(await kinds(ana)).toEqual([]);
+  advance(3 * DAY);
+  expect(await kinds(ana)).toEqual(["overdue"]);
+  await staff.checkIn(barcode);
+  expect(await kinds(ana)).toEqual([]);
+});
+
+test("news that replaces a read notice is unread", async () => {
+  const { ana, advance } = await libraryWithLoan();
+  advance(19 * DAY);
+  const { results } = await ana.call(noticeCalls.list);
+  await ana.call(noticeCalls.markRead, { body: { ids: results.map(({ id }) => id) } });
+  advance(3 * DAY);
+  expect(await unread(ana)).toBe(1);
+});

@@ -7,6 +7,7 @@ import {
   type NoticeKind,
 } from "@library-patron/contract";
 import { newId } from "../models/ids";
+import { countRows } from "./counting";
 import type { CallerScope, Scope } from "./library";
 
 export interface News {
@@ -17,23 +18,23 @@ export interface News {
   at?: number;
 }
 
-export async function mutedNotices({ db }: Scope, userId: string): Promise<NoticeKind[]> {
-  const user = await db
-    .selectFrom("users")
-    .select("mutedNotices")
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow();
-  return JSON.parse(user.mutedNotices) as NoticeKind[];
-}
-
 /** Tells a patron, unless they turned that kind off. It replaces older news of the same subject. */
 export async function notify(scope: Scope, news: News): Promise<void> {
-  await withdrawNotice(scope, news.userId, news.subjectId);
-  if ((await mutedNotices(scope, news.userId)).includes(news.kind)) return;
-  await scope.db
+  const { db, now } = scope;
+  const notice = { ...news, id: newId(), at: news.at ?? null, createdAt: now, readAt: null };
+  const ifWanted = db
+    .selectFrom("users")
+    .select((eb) => Object.entries(notice).map(([column, value]) => eb.val(value).as(column)))
+    .where("id", "=", news.userId)
+    .where("mutedNotices", "not like", `%"${news.kind}"%`);
+  const told = await db
     .insertInto("notices")
-    .values({ ...news, id: newId(), at: news.at ?? null, createdAt: scope.now })
-    .execute();
+    .columns(Object.keys(notice) as (keyof typeof notice)[])
+    .expression(ifWanted)
+    .onConflict((conflict) => conflict.columns(["userId", "subjectId"]).doUpdateSet(notice))
+    .returning("id")
+    .executeTakeFirst();
+  if (!told) await withdrawNotice(scope, news.userId, news.subjectId);
 }
 
 /** Removes news that is no longer true. */
@@ -45,14 +46,19 @@ export async function withdrawNotice({ db }: Scope, userId: string, subjectId: s
     .execute();
 }
 
-export async function listNotices({ db, caller }: CallerScope): Promise<Notice[]> {
-  const rows = await db
-    .selectFrom("notices")
-    .selectAll()
-    .where("userId", "=", caller.id)
-    .orderBy("id", "desc")
-    .limit(MAX_NOTICES)
-    .execute();
+const newestNotices = ({ db, caller }: CallerScope) =>
+  db.selectFrom("notices").where("userId", "=", caller.id).orderBy("id", "desc").limit(MAX_NOTICES);
+
+/** Only among those that are listed, since no other can be marked as read. */
+export const countUnreadNotices = (scope: CallerScope): Promise<number> =>
+  countRows(
+    scope.db
+      .selectFrom(newestNotices(scope).select("readAt").as("listed"))
+      .where("readAt", "is", null),
+  );
+
+export async function listNotices(scope: CallerScope): Promise<Notice[]> {
+  const rows = await newestNotices(scope).selectAll().execute();
   return rows.map(({ userId, at, createdAt, readAt, ...notice }) => ({
     ...notice,
     at: toIsoOrNull(at),

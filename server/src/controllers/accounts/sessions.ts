@@ -25,7 +25,10 @@ export async function createUser(
   return userView(row);
 }
 
-export async function openSession({ db, now }: Scope, user: User): Promise<Session> {
+export async function openSession(
+  { db, now }: Pick<Scope, "db" | "now">,
+  user: User,
+): Promise<Session> {
   const token = newToken();
   await db
     .insertInto("sessions")
@@ -52,14 +55,17 @@ export async function addStaff(library: Library, { email, password }: Credential
   );
 }
 
-export async function signIn(library: Library, { email, password }: Credentials): Promise<Session> {
-  const checked = (await loadUserByEmail(library.store, email))?.passwordHash;
+export async function signIn(
+  { store, clock }: Library,
+  { email, password }: Credentials,
+): Promise<Session> {
+  const checked = (await loadUserByEmail(store, email))?.passwordHash;
   if (!(await passwordMatches(checked, password))) throw new Refusal("wrong_credentials");
-  return inTransaction(library, async (scope) => {
+  return store.transact(async (db) => {
     // The password may have changed, or the account gone, while the hash was being checked.
-    const user = await loadUserByEmail(scope, email);
+    const user = await loadUserByEmail({ db }, email);
     if (!user || user.passwordHash !== checked) throw new Refusal("wrong_credentials");
-    return openSession(scope, userView(user));
+    return openSession({ db, now: clock.now() }, userView(user));
   });
 }
 

@@ -28,7 +28,8 @@ export async function readAvailability(
       bookingId: booking.userId === scope.caller.id ? booking.id : null,
     });
   }
-  const left = allowanceLeft(kind, await ownBookingsAround(scope, kind, day), day);
+  const own = (await ownBookingsAround(scope, day)).filter((booking) => booking.kind === kind);
+  const left = allowanceLeft(kind, own, day);
   return { date, minutesLeft: Math.max(0, left) / MINUTE, resources: [...byId.values()] };
 }
 

@@ -14,37 +14,48 @@ import { ensureForwards } from "../../rules/periods";
 import { enforce, Refusal } from "../../rules/refusal";
 import type { CallerScope } from "../library";
 import {
+  claimJudge,
   loadOwnBooking,
-  ownBookings,
-  refusalToClaim,
+  loadOwnLiveBookings,
   saveBooking,
   settleNoShows,
-  withResource,
   type Held,
 } from "./records";
 import { readResource } from "./resources";
 import { bookingView } from "./views";
 
-async function ownView(scope: CallerScope, { booking, resource }: Held): Promise<OwnBooking> {
-  const extendRefusal = isLive(booking, scope.now)
-    ? await refusalToClaim(scope, resource, nextSlot(booking))
-    : "booking_closed";
-  return { ...bookingView(booking, resource, scope.now), extendRefusal: extendRefusal ?? null };
+/** Makes bookings presentable to their owner, with the verdict on extending each. */
+async function ownViewer(scope: CallerScope, all: Held[]) {
+  const slots = all.map(({ booking }) => nextSlot(booking));
+  const judge = await claimJudge(
+    scope,
+    all.map(({ resource }) => resource.id),
+    {
+      start: Math.min(...slots.map(({ start }) => start)),
+      end: Math.max(...slots.map(({ end }) => end)),
+    },
+  );
+  return ({ booking, resource }: Held): OwnBooking => ({
+    ...bookingView(booking, resource, scope.now),
+    extendRefusal: isLive(booking, scope.now)
+      ? (judge(resource, nextSlot(booking)) ?? null)
+      : "booking_closed",
+  });
 }
+
+const ownView = async (scope: CallerScope, held: Held) => (await ownViewer(scope, [held]))(held);
 
 export const readBooking = async (scope: CallerScope, id: string) =>
   ownView(scope, await loadOwnBooking(scope, id));
 
 export async function listLiveBookings(scope: CallerScope): Promise<OwnBooking[]> {
-  const rows = await ownBookings(scope).where("end", ">", scope.now).orderBy("start").execute();
-  const views = [];
-  for (const row of rows.filter((booking) => isLive(booking, scope.now)))
-    views.push(await ownView(scope, await withResource(scope, row)));
-  return views;
+  const live = await loadOwnLiveBookings(scope);
+  return live.length > 0 ? live.map(await ownViewer(scope, live)) : [];
 }
 
 async function claim(scope: CallerScope, resource: Resource, wanted: Span) {
-  const refusal = await refusalToClaim(scope, resource, wanted);
+  const judge = await claimJudge(scope, [resource.id], wanted);
+  const refusal = judge(resource, wanted);
   const limit = DAILY_ALLOWANCE[resource.kind] / HOUR;
   enforce(refusal, refusal === "daily_limit" ? { limit } : undefined);
   // Written down, so that a check-in at the last instant cannot succeed beside this claim.

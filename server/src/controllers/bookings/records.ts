@@ -1,4 +1,5 @@
-import { DAY, type Resource, type ResourceKind, type Span } from "@library-patron/contract";
+import { DAY, type Resource, type Span } from "@library-patron/contract";
+import type { InferResult } from "kysely";
 import type { BookingRow } from "../../models/tables/bookings";
 import { claimRefusal, isLive } from "../../rules/bookings";
 import { notFound } from "../../rules/refusal";
@@ -10,23 +11,27 @@ export interface Held {
   resource: Resource;
 }
 
-export async function withResource({ db }: Scope, booking: BookingRow): Promise<Held> {
-  const row = await db
-    .selectFrom("resources")
-    .selectAll()
-    .where("id", "=", booking.resourceId)
-    .executeTakeFirstOrThrow(notFound);
-  return { booking, resource: resourceView(row) };
+const ownBookings = ({ db, caller }: CallerScope) =>
+  db
+    .selectFrom("bookings")
+    .innerJoin("resources", "resources.id", "bookings.resourceId")
+    .selectAll("bookings")
+    .select(["kind", "name", "floorId", "pinId", "capacity", "smart"])
+    .where("userId", "=", caller.id);
+
+function heldOf(row: InferResult<ReturnType<typeof ownBookings>>[number]): Held {
+  const { kind, name, floorId, pinId, capacity, smart, ...booking } = row;
+  const id = booking.resourceId;
+  return { booking, resource: resourceView({ id, kind, name, floorId, pinId, capacity, smart }) };
 }
 
-export const ownBookings = ({ db, caller }: CallerScope) =>
-  db.selectFrom("bookings").selectAll("bookings").where("userId", "=", caller.id);
-
 export const loadOwnBooking = async (scope: CallerScope, id: string): Promise<Held> =>
-  withResource(
-    scope,
-    await ownBookings(scope).where("id", "=", id).executeTakeFirstOrThrow(notFound),
-  );
+  heldOf(await ownBookings(scope).where("bookings.id", "=", id).executeTakeFirstOrThrow(notFound));
+
+export async function loadOwnLiveBookings(scope: CallerScope): Promise<Held[]> {
+  const rows = await ownBookings(scope).where("end", ">", scope.now).orderBy("start").execute();
+  return rows.filter((row) => isLive(row, scope.now)).map(heldOf);
+}
 
 /** The bookings that keep others out of these rooms or PCs, soonest first. */
 export async function liveBookingsOf({ db, now }: Scope, resourceIds: string[], during?: Span) {
@@ -40,24 +45,26 @@ export async function liveBookingsOf({ db, now }: Scope, resourceIds: string[], 
   return rows.filter((row) => isLive(row, now)).sort((a, b) => a.start - b.start);
 }
 
-/** The caller's bookings of one kind on the days of a span, with a margin for the longest day. */
-export const ownBookingsAround = (scope: CallerScope, kind: ResourceKind, { start, end }: Span) =>
+/** The caller's bookings on the days of a span, with a margin for the longest day. */
+export const ownBookingsAround = (scope: CallerScope, { start, end }: Span) =>
   ownBookings(scope)
-    .innerJoin("resources", "resources.id", "bookings.resourceId")
-    .where("resources.kind", "=", kind)
     .where("end", ">", start - 2 * DAY)
     .where("start", "<", end + 2 * DAY)
     .execute();
 
-export async function refusalToClaim(scope: CallerScope, { id, kind }: Resource, wanted: Span) {
-  return claimRefusal({
-    wanted,
-    kind,
-    own: await ownBookingsAround(scope, kind, wanted),
-    rivals: await liveBookingsOf(scope, [id], wanted),
-    timeZone: scope.settings.timeZone,
-    now: scope.now,
-  });
+/** Loads what bears on these rooms or PCs during a span, and judges claims that lie within it. */
+export async function claimJudge(scope: CallerScope, resourceIds: string[], during: Span) {
+  const own = await ownBookingsAround(scope, during);
+  const rivals = await liveBookingsOf(scope, resourceIds, during);
+  return ({ id, kind }: Resource, wanted: Span) =>
+    claimRefusal({
+      wanted,
+      kind,
+      own: own.filter((booking) => booking.kind === kind),
+      rivals: rivals.filter((booking) => booking.resourceId === id),
+      timeZone: scope.settings.timeZone,
+      now: scope.now,
+    });
 }
 
 export async function saveBooking(

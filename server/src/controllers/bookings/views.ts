@@ -8,10 +8,10 @@ import {
 import type { BookingRow, ResourceRow } from "../../models/tables/bookings";
 import { bookingStatus } from "../../rules/bookings";
 
-export const resourceView = ({ removedAt, smart, ...resource }: ResourceRow): Resource => ({
-  ...resource,
-  smart: smart === 1,
-});
+export function resourceView(row: Omit<ResourceRow, "removedAt">): Resource {
+  const { id, kind, name, floorId, pinId, capacity, smart } = row;
+  return { id, kind, name, floorId, pinId, capacity, smart: smart === 1 };
+}
 
 export function bookingView(row: BookingRow, resource: Resource, now: number): Booking {
   const { id, resourceId, userId, lights, screen, ac } = row;

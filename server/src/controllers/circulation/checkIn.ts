@@ -5,7 +5,7 @@ import { record } from "../activity";
 import type { CallerScope } from "../library";
 import { notify } from "../notices";
 import { findCopy, type TitledCopyRow } from "./copies";
-import { openLoanOf, updateLoan } from "./loans";
+import { closeLoanOf, openLoanOf } from "./loans";
 import { freeCopy } from "./queue";
 import { holdOn } from "./reservations";
 import { clearTasks, requestReturnCheck } from "./tasks";
@@ -85,11 +85,11 @@ async function receive(
     return shelved(await holdOn(scope, barcode), false);
   }
 
-  const loan = await openLoanOf(scope, barcode);
-  if (loan && returnedAt !== undefined && returnedAt < loan.borrowedAt) {
-    return referToStaff(scope, copy, returnedAt);
+  if (returnedAt !== undefined) {
+    const open = await openLoanOf(scope, barcode);
+    if (open && returnedAt < open.borrowedAt) return referToStaff(scope, copy, returnedAt);
   }
-  if (loan) await updateLoan(scope, loan, { returnedAt: returnedAt ?? scope.now });
+  const loan = await closeLoanOf(scope, barcode, returnedAt ?? scope.now);
   if (loan?.userId) {
     await notify(scope, {
       userId: loan.userId,

@@ -69,13 +69,15 @@ export async function loadOwnLoan(scope: CallerScope, id: string): Promise<Title
   return loan;
 }
 
-export const loadOpenLoans = ({ db }: Scope, userId: string): Promise<TitledLoan[]> =>
+export const openLoansQuery = (db: Db, userId: string) =>
   loanQuery(db)
     .where("loans.userId", "=", userId)
     .where("returnedAt", "is", null)
     .orderBy("dueAt")
-    .orderBy("loans.id")
-    .execute();
+    .orderBy("loans.id");
+
+export const loadOpenLoans = ({ db }: Scope, userId: string): Promise<TitledLoan[]> =>
+  openLoansQuery(db, userId).execute();
 
 export const openLoanOf = ({ db }: Scope, barcode: string): Promise<LoanRow | undefined> =>
   db
@@ -83,6 +85,16 @@ export const openLoanOf = ({ db }: Scope, barcode: string): Promise<LoanRow | un
     .selectAll()
     .where("copyBarcode", "=", barcode)
     .where("returnedAt", "is", null)
+    .executeTakeFirst();
+
+/** Closes the loan that a copy is out on, if there is one. */
+export const closeLoanOf = ({ db }: Scope, barcode: string, returnedAt: number) =>
+  db
+    .updateTable("loans")
+    .set({ returnedAt })
+    .where("copyBarcode", "=", barcode)
+    .where("returnedAt", "is", null)
+    .returning(["id", "userId"])
     .executeTakeFirst();
 
 export async function updateLoan<Row extends LoanRow>(

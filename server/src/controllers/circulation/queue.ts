@@ -7,7 +7,7 @@ import { record } from "../activity";
 import type { Scope } from "../library";
 import { notify, withdrawNotice } from "../notices";
 import { findCopy, loadCopies, setCopyStatus } from "./copies";
-import { isWaiting, loadQueue, loadReservation, moveReservation } from "./reservations";
+import { firstInQueue, moveReservation } from "./reservations";
 import { clearTasks, requestShelving } from "./tasks";
 
 const PICKUP_CODE_LENGTH = 4;
@@ -25,7 +25,7 @@ export async function freeCopy(
   copy: CopyRow,
   where: Whereabouts,
 ): Promise<ReservationRow | undefined> {
-  const first = copy.loanable ? (await loadQueue(scope, copy)).find(isWaiting) : undefined;
+  const first = copy.loanable ? await firstInQueue(scope, copy) : undefined;
   await setCopyStatus(scope, copy.barcode, first ? "on_hold" : "available");
   const hold = first && (await bind(scope, first, copy.barcode));
 
@@ -39,7 +39,11 @@ export async function freeCopy(
   return hold;
 }
 
-async function bind(scope: Scope, reservation: ReservationRow, copyBarcode: string) {
+async function bind(
+  scope: Scope,
+  reservation: ReservationRow & { title: string },
+  copyBarcode: string,
+) {
   const { holdPickupDays, timeZone } = scope.settings;
   const readyUntil = addCalendarDays(scope.now, holdPickupDays, timeZone);
   const pickupCode = await unusedPickupCode(scope);
@@ -48,7 +52,7 @@ async function bind(scope: Scope, reservation: ReservationRow, copyBarcode: stri
     pickupCode,
     readyUntil,
   });
-  await announceHold(scope, hold.id, readyUntil);
+  await announceHold(scope, hold, readyUntil);
   await record({ ...scope, caller: undefined }, "held", {
     patronId: hold.userId,
     barcode: copyBarcode,
@@ -56,10 +60,11 @@ async function bind(scope: Scope, reservation: ReservationRow, copyBarcode: stri
   return hold;
 }
 
-export async function announceHold(scope: Scope, id: string, readyUntil: number) {
-  const { userId, title } = await loadReservation(scope, id);
-  await notify(scope, { userId, kind: "ready_to_collect", subjectId: id, title, at: readyUntil });
-}
+export const announceHold = (
+  scope: Scope,
+  { id, userId, title }: ReservationRow & { title: string },
+  readyUntil: number,
+) => notify(scope, { userId, kind: "ready_to_collect", subjectId: id, title, at: readyUntil });
 
 async function unusedPickupCode({ db }: Scope): Promise<string> {
   // Each clash adds a character, so even a vast hold shelf cannot use the codes up.

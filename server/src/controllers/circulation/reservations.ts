@@ -87,6 +87,20 @@ export const loadQueue = ({ db }: Scope, { itemId, volume }: Title): Promise<Res
     .orderBy("sequence")
     .execute();
 
+export const firstInQueue = ({ db }: Scope, { itemId, volume }: Title) =>
+  db
+    .selectFrom("reservations")
+    .innerJoin("items", "items.id", "reservations.itemId")
+    .selectAll("reservations")
+    .select("items.title")
+    .where("itemId", "=", itemId)
+    .where("volume", "=", volume)
+    .where("closedAt", "is", null)
+    .where("copyBarcode", "is", null)
+    .orderBy("sequence")
+    .limit(1)
+    .executeTakeFirst();
+
 export const isWaiting = ({ status }: ReservationRow) => status === "waiting";
 
 export const holdOn = ({ db }: Scope, barcode: string): Promise<ReservationRow | undefined> =>

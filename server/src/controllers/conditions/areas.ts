@@ -17,6 +17,7 @@ const byName = new Intl.Collator("en", { numeric: true });
 
 /** Every area, or those of `ids` that still exist. */
 export async function listAreas(scope: Scope, ids?: string[]): Promise<Area[]> {
+  if (ids?.length === 0) return [];
   const all = scope.db
     .selectFrom("areas")
     .leftJoin("floors", "floors.id", "areas.floorId")

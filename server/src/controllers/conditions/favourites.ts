@@ -1,17 +1,13 @@
-import { CONDITION_LIMITS, type Area, type User } from "@library-patron/contract";
+import { CONDITION_LIMITS, type User } from "@library-patron/contract";
 import { Refusal } from "../../rules/refusal";
 import { readUser, updateUser } from "../accounts/profile";
 import type { CallerScope } from "../library";
 import { listAreas, readArea } from "./areas";
 
-export async function listFavourites(scope: CallerScope): Promise<Area[]> {
-  const { favouriteAreaIds } = await readUser(scope, scope.caller.id);
-  return favouriteAreaIds.length > 0 ? listAreas(scope, favouriteAreaIds) : [];
-}
-
 /** Also forgets favourites whose areas have been deleted. */
 export async function setFavourite(scope: CallerScope, id: string, wanted: boolean): Promise<User> {
-  const ids = new Set((await listFavourites(scope)).map((area) => area.id));
+  const { favouriteAreaIds } = await readUser(scope, scope.caller.id);
+  const ids = new Set((await listAreas(scope, favouriteAreaIds)).map((area) => area.id));
   if (wanted) ids.add((await readArea(scope, id)).id);
   else ids.delete(id);
   const limit = CONDITION_LIMITS.favourites;

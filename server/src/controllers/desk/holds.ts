@@ -10,7 +10,7 @@ export async function extendPickup(scope: Scope, id: string, days: number): Prom
   if (hold.status !== "ready" || hold.readyUntil === null) throw new Refusal("not_ready");
   const readyUntil = addCalendarDays(hold.readyUntil, days, scope.settings.timeZone);
   await scope.db.updateTable("reservations").set({ readyUntil }).where("id", "=", id).execute();
-  await announceHold(scope, id, readyUntil);
+  await announceHold(scope, hold, readyUntil);
   await record(scope, "hold_extended", { patronId: hold.userId, barcode: hold.copyBarcode });
   return reservationView({ ...hold, readyUntil });
 }

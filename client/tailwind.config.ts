@@ -1,5 +1,5 @@
 import { COLOUR_NAMES } from "./src/theme/palette";
-import { FONTS } from "./src/theme/type";
+import { FONTS, TYPE } from "./src/theme/type";
 
 export default {
   content: ["./src/**/*.{ts,tsx}"],
@@ -10,6 +10,9 @@ export default {
     extend: {
       colors: Object.fromEntries(
         COLOUR_NAMES.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      ),
+      fontSize: Object.fromEntries(
+        Object.entries(TYPE).map(([name, { size, line }]) => [name, [`${size}px`, `${line}px`]]),
       ),
       fontFamily: { regular: [FONTS.regular], strong: [FONTS.strong] },
     },

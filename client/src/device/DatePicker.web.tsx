@@ -1,4 +1,5 @@
 import type { DatePickerProps } from "./datePickerProps";
+import { scaledType } from "./textScale";
 
 export function DatePicker({ mode, label, value, onChange, min, className }: DatePickerProps) {
   return (
@@ -8,7 +9,8 @@ export function DatePicker({ mode, label, value, onChange, min, className }: Dat
       value={value}
       min={min}
       onChange={(event) => onChange(event.target.value)}
-      className={`${className} w-full min-w-0 border-solid font-regular text-base text-ink outline-none focus:border-accent`}
+      style={{ fontSize: scaledType("body", 1.5)?.fontSize }}
+      className={`${className} w-full min-w-0 border-solid font-regular text-body text-ink outline-none focus:border-accent`}
     />
   );
 }

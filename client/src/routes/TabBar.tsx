@@ -47,14 +47,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                   <View className="absolute -top-1 right-1 h-3.5 w-3.5 rounded-full border-2 border-page bg-accent" />
                 ) : null}
               </View>
-              <AppText
-                variant="small"
-                bold={on}
-                tone={on ? "ink" : "muted"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={{ fontSize: 12 }}
-              >
+              <AppText variant="caption" bold={on} tone={on ? "ink" : "muted"} numberOfLines={1}>
                 {title}
               </AppText>
             </Toggle>

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable } from "react-native";
 import type { ActionState } from "../../hooks/useAction";
+import { useCramped } from "../../hooks/useCramped";
 import { useColours } from "../../theme/useColours";
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
@@ -37,6 +38,7 @@ export function Button({
   ...state
 }: Props) {
   const colours = useColours();
+  const cramped = useCramped();
   const { box, ink } = LOOKS[variant];
   const busy = Boolean(state.busy || action?.busy);
   const disabled = Boolean(busy || state.disabled || action?.disabled);
@@ -48,12 +50,12 @@ export function Button({
       disabled={disabled}
       onPress={() => onPress()}
       testID={testID}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl border-2 px-4 py-2 ${box} ${disabled && !busy ? "opacity-40" : "opacity-100"} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-xl border-2 py-2 ${cramped ? "px-2" : "px-4"} ${box} ${disabled && !busy ? "opacity-40" : "opacity-100"} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} size={20} colour={ink} />
+        icon && !cramped && <Icon name={icon} size={20} colour={ink} />
       )}
       <AppText
         bold

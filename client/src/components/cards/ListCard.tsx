@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useCramped } from "../../hooks/useCramped";
 import { SurfaceContext } from "../../theme/surface";
 import { Icon } from "../icons/Icon";
 import { Chip, type ChipProps } from "../status/Chip";
@@ -9,7 +10,7 @@ interface Props {
   title: string;
   subtitle?: string | null;
   chips?: (ChipProps | false | null | undefined)[];
-  /** Drawn before the text: an icon or a cover. */
+  /** Drawn before the text: an icon or a cover. Large text crowds it out. */
   leading?: ReactNode;
   /** Further lines, inside the part that opens the record. */
   children?: ReactNode;
@@ -30,16 +31,17 @@ export function ListCard({
   onPress,
   testID,
 }: Props) {
+  const cramped = useCramped();
   const shownChips = chips.filter((chip) => !!chip);
   const summary = (
     <>
-      {leading}
+      {!cramped && leading}
       <View className="flex-1 gap-1">
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="label" numberOfLines={cramped ? 5 : 3}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" tone="muted" numberOfLines={2}>
+          <AppText variant="small" tone="muted" numberOfLines={cramped ? 4 : 2}>
             {subtitle}
           </AppText>
         ) : null}
@@ -69,7 +71,7 @@ export function ListCard({
             className="flex-row items-center gap-3 rounded-xl p-4 pr-2 active:bg-ink/10"
           >
             {summary}
-            <Icon name="chevron-right" colour="ink-muted" />
+            {!cramped && <Icon name="chevron-right" colour="ink-muted" />}
           </Pressable>
         ) : (
           <View className="flex-row items-center gap-3 p-4">{summary}</View>

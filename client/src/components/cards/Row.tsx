@@ -1,4 +1,5 @@
 import { Pressable, View } from "react-native";
+import { useCramped } from "../../hooks/useCramped";
 import { Icon, type IconName } from "../icons/Icon";
 import { Badge } from "../status/Badge";
 import { Chip, type ChipProps } from "../status/Chip";
@@ -28,9 +29,10 @@ export function Row({
   disabled,
   onPress,
 }: RowProps) {
+  const cramped = useCramped();
   const content = (
     <>
-      {icon && <Icon name={icon} />}
+      {icon && !cramped && <Icon name={icon} />}
       <View className="flex-1 gap-0.5">
         <AppText variant="label">{label}</AppText>
         {detail ? (

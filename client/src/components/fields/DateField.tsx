@@ -14,7 +14,7 @@ export function DateField({ label, hint, error, mode = "date", ...picker }: Date
       <DatePicker
         mode={mode}
         label={label}
-        className={`h-[52px] px-3 ${useFieldBox(false)}`}
+        className={`min-h-[52px] px-3 ${useFieldBox(false)}`}
         {...picker}
       />
     </FieldFrame>

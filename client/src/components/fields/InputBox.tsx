@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { MAX_TEXT_SCALE } from "../../theme/type";
+import { scaledType } from "../../device/textScale";
+import { TYPE } from "../../theme/type";
 import { useColours } from "../../theme/useColours";
 import { Icon, type IconName } from "../icons/Icon";
 import { useFieldBox } from "./useFieldBox";
@@ -21,7 +22,8 @@ export function InputBox({ icon, trailing, onFocus, onBlur, ...input }: InputBox
     >
       {icon && <Icon name={icon} colour="ink-muted" />}
       <TextInput
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={TYPE.body.maxScale}
+        style={scaledType("body")}
         placeholderTextColor={colours["ink-muted"]}
         textAlignVertical={input.multiline ? "top" : "center"}
         {...input}

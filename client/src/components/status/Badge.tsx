@@ -6,7 +6,7 @@ export function Badge({ count, className = "" }: { count: number; className?: st
   if (count <= 0) return null;
   return (
     <View className={`min-w-[22px] items-center rounded-full bg-accent px-1.5 py-px ${className}`}>
-      <AppText variant="small" bold tone="on-accent">
+      <AppText variant="small" bold tone="on-accent" maxFontSizeMultiplier={1.2}>
         {count > 99 ? "99+" : count}
       </AppText>
     </View>

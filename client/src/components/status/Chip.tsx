@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useCramped } from "../../hooks/useCramped";
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
 import { TONES, type Tone } from "./tones";
@@ -11,11 +12,12 @@ export interface ChipProps {
 
 export function Chip({ label, tone = "neutral", icon }: ChipProps) {
   const { fill, ink } = TONES[tone];
+  const cramped = useCramped();
   return (
     <View
       className={`max-w-full flex-row items-center gap-1 self-start rounded-xl px-2.5 py-0.5 ${fill}`}
     >
-      {icon && <Icon name={icon} size={16} colour={ink} />}
+      {icon && !cramped && <Icon name={icon} size={16} colour={ink} />}
       <AppText variant="small" bold tone={ink} className="shrink">
         {label}
       </AppText>

@@ -13,7 +13,7 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
   return (
-    <View className="items-center gap-3 px-4 py-10">
+    <View className="items-center gap-3 py-10">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-card">
         <Icon name={icon} size={40} colour="ink-muted" />
       </View>

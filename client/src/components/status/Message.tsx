@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, Pressable, View } from "react-native";
+import { useCramped } from "../../hooks/useCramped";
 import { IconButton } from "../buttons/IconButton";
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText } from "../text/AppText";
@@ -18,6 +19,7 @@ interface Props {
 /** A result, warning or piece of advice, in the flow of a screen. */
 export function Message({ text, title, tone = "neutral", icon, onRetry, onDismiss }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { fill, ink, icon: toneIcon } = TONES[tone];
 
   // iOS has no live regions.
@@ -32,7 +34,7 @@ export function Message({ text, title, tone = "neutral", icon, onRetry, onDismis
       aria-live="polite"
       className={`flex-row items-center gap-3 rounded-xl pl-3 ${onDismiss ? "" : "pr-3"} ${fill}`}
     >
-      <Icon name={icon ?? toneIcon} colour={ink} />
+      {!cramped && <Icon name={icon ?? toneIcon} colour={ink} />}
       <View className="flex-1 py-3">
         {title ? (
           <AppText bold tone={ink}>

@@ -1,16 +1,19 @@
 import { use } from "react";
 import { Text, type TextProps } from "react-native";
+import { scaledType } from "../../device/textScale";
 import { SurfaceContext } from "../../theme/surface";
-import { MAX_TEXT_SCALE } from "../../theme/type";
+import { TYPE, type TypeVariant } from "../../theme/type";
 
-const SIZES = {
-  small: "text-sm",
-  body: "text-base",
-  label: "text-lg leading-6",
-  title: "text-xl",
-  subheading: "text-2xl",
-  heading: "text-4xl leading-[44px]",
-  figure: "text-5xl leading-[56px]",
+// Spelled out, because Tailwind makes only the classes that it finds in the source.
+const SIZES: Record<TypeVariant, string> = {
+  caption: "text-caption",
+  small: "text-small",
+  body: "text-body",
+  label: "text-label",
+  title: "text-title",
+  subheading: "text-subheading",
+  heading: "text-heading",
+  figure: "text-figure",
 };
 
 const TONES = {
@@ -25,7 +28,7 @@ const TONES = {
 export type TextTone = keyof typeof TONES;
 
 interface Props extends TextProps {
-  variant?: keyof typeof SIZES;
+  variant?: TypeVariant;
   tone?: TextTone;
   /** From `label` upwards, text is bold already. */
   bold?: boolean;
@@ -36,16 +39,21 @@ interface Props extends TextProps {
 export function AppText({
   variant = "body",
   tone = "ink",
-  bold = variant !== "small" && variant !== "body",
+  bold = TYPE[variant].size > TYPE.body.size,
   level,
   className = "",
+  maxFontSizeMultiplier,
+  style,
   ...rest
 }: Props) {
   const onCard = use(SurfaceContext) === "card";
   const colour = TONES[onCard && tone === "accent" ? "ink" : tone];
+  const maxScale = maxFontSizeMultiplier ?? TYPE[variant].maxScale;
+  const scaled = scaledType(variant, maxScale);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxScale}
+      style={scaled ? [scaled, style] : style}
       className={`${SIZES[variant]} ${colour} ${bold ? "font-strong" : "font-regular"} ${className}`}
       {...(level && { role: "heading", "aria-level": level })}
       {...rest}

@@ -12,7 +12,7 @@ export function CompleteProfileScreen() {
   return (
     <Screen centred width="narrow">
       <View className="gap-1 pb-1 pt-6">
-        <AppText variant="heading" level={1} maxFontSizeMultiplier={1.3} className="text-center">
+        <AppText variant="heading" level={1} className="text-center">
           {t("account.welcome")}
         </AppText>
         <AppText tone="muted" className="text-center">

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Cover } from "../../components/covers/Cover";
 import { Chip, type ChipProps } from "../../components/status/Chip";
 import { AppText } from "../../components/text/AppText";
+import { useCramped } from "../../hooks/useCramped";
 import { bylineOf, type Titled } from "./titled";
 
 const LONG_TITLE = 40;
@@ -14,10 +15,11 @@ interface Props {
 
 /** The top of a detail screen. */
 export function TitleHeading({ of, originalTitle, chips = [] }: Props) {
+  const cramped = useCramped();
   const byline = bylineOf(of);
   return (
     <View className="flex-row gap-4">
-      <Cover itemId={of.itemId} title={of.title} size="large" />
+      {!cramped && <Cover itemId={of.itemId} title={of.title} size="large" />}
       <View className="flex-1 justify-center gap-1">
         <AppText
           variant={of.title.length > LONG_TITLE ? "label" : "subheading"}

@@ -20,12 +20,7 @@ export function SignInScreen() {
     <Screen centred width="narrow">
       <View className="items-center gap-1 pb-1 pt-6">
         <Logo size={64} />
-        <AppText
-          variant="heading"
-          level={1}
-          maxFontSizeMultiplier={1.3}
-          className="mt-2 text-center"
-        >
+        <AppText variant="heading" level={1} className="mt-2 text-center">
           {t("common.appName")}
         </AppText>
         <AppText tone="muted" className="text-center">

@@ -13,6 +13,8 @@ export interface AppOptions {
   theme?: "light" | "dark";
   language?: Language;
   viewport?: ViewportSize;
+  /** The browser's font size, as a factor of the usual one. */
+  textScale?: number;
   /** Where the phone is. Without it, the page is denied its location. */
   geolocation?: { latitude: number; longitude: number; accuracy?: number };
   permissions?: string[];
@@ -27,11 +29,22 @@ const LOCALES = { en: "en-GB", de: "de-DE" };
  * The test fails if the page throws, breaks its security policy or reaches for another host.
  */
 export async function openApp({ url }: { url: string }, options: AppOptions = {}): Promise<Page> {
-  const { as, path = "/", language, geolocation, permissions = [] } = options;
+  const {
+    as,
+    path = "/",
+    language,
+    geolocation,
+    permissions = [],
+    flags = [],
+    textScale = 1,
+  } = options;
   if (as && language) await as.call(accountCalls.change, { body: { language } });
 
   const faults: string[] = [];
-  const browser = await launchChromium(options.flags);
+  const browser = await launchChromium([
+    ...flags,
+    `--blink-settings=defaultFontSize=${16 * textScale}`,
+  ]);
   onTestFinished(async ({ task }) => {
     if (task.result?.state === "fail" && !page.isClosed())
       console.error(`${page.url()} showed:\n${await page.locator("body").ariaSnapshot()}`);

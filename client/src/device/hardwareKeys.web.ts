@@ -2,10 +2,9 @@ import type { KeyHandlers } from "./hardwareKeys";
 
 export const hasHardwareKeys = (): boolean => matchMedia("(pointer: fine)").matches;
 
-export function listenToKeys({ onStrayCharacter, onEscape }: KeyHandlers): () => void {
+export function listenToKeys({ onStrayCharacter }: KeyHandlers): () => void {
   function listener({ key, target, ctrlKey, metaKey }: KeyboardEvent) {
     if (ctrlKey || metaKey || document.querySelector("[aria-modal]")) return;
-    if (key === "Escape") return onEscape?.();
     const inField = target instanceof Element && target.matches("input, textarea");
     if (key.length === 1 && key !== " " && !inField) onStrayCharacter();
   }

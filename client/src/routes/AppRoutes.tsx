@@ -4,6 +4,7 @@ import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { questionSlot } from "../components/overlays/confirm";
 import { toastSlot } from "../components/overlays/toast";
+import { joined } from "../components/text/wording";
 import { HomeContext } from "../hooks/useHome";
 import { FirstLoadScreen } from "../screens/signIn/FirstLoadScreen";
 import { homeApi } from "../services/home";
@@ -54,7 +55,7 @@ export function AppRoutes() {
         theme={theme}
         onStateChange={onNavigated}
         documentTitle={{
-          formatter: (options) => [options?.title, t("common.appName")].filter(Boolean).join(" · "),
+          formatter: (options) => joined(options?.title, t("common.appName")),
         }}
       >
         <RootStack user={home?.user} />

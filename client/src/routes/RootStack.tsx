@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { ColumnWidth } from "../components/frames/column";
 import { ScreenHeader } from "../components/frames/ScreenHeader";
 import { ScreenShell } from "../components/frames/ScreenShell";
+import { useEscapeToLeave } from "../hooks/useEscapeToLeave";
 import { CompleteProfileScreen } from "../screens/account/CompleteProfileScreen";
 import { SignInScreen } from "../screens/signIn/SignInScreen";
 import type { RootParams } from "./navigation";
@@ -17,9 +18,12 @@ const headerless = ({ children }: { children: ReactNode }) => (
   <ScreenShell edges={["top", "bottom"]}>{children}</ScreenShell>
 );
 
-const underHeader = ({ children }: { children: ReactNode }) => (
-  <ScreenShell edges={["bottom"]}>{children}</ScreenShell>
-);
+function OverTabs({ children }: { children: ReactNode }) {
+  useEscapeToLeave();
+  return <ScreenShell edges={["bottom"]}>{children}</ScreenShell>;
+}
+
+const underHeader = ({ children }: { children: ReactNode }) => <OverTabs>{children}</OverTabs>;
 
 const withHeader = (title: string, width?: ColumnWidth): StackNavigationOptions => ({
   title,

@@ -1,5 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { dateIn } from "@library-patron/contract";
+import { atWallTime, dateIn, toIso } from "@library-patron/contract";
 
 /** Epoch milliseconds, an ISO instant, or a calendar date as `YYYY-MM-DD`. */
 export type When = number | string;
@@ -67,11 +66,8 @@ export function createFormats({ language, timeZone, currency, thisYear }: Format
       value.toLocaleString(locale, { maximumFractionDigits }),
     /** The ISO instant of a `YYYY-MM-DD` and an `HH:mm` on the library's wall clock. */
     instant(date: string, wallTime: string) {
-      const [year = 0, month = 1, dayOfMonth = 1] = date.split("-").map(Number);
       const [hours = 0, minutes = 0] = wallTime.split(":").map(Number);
-      return new Date(
-        +new TZDate(year, month - 1, dayOfMonth, hours, minutes, timeZone),
-      ).toISOString();
+      return toIso(atWallTime(date, hours * 60 + minutes, timeZone));
     },
   };
 }

@@ -9,6 +9,7 @@ import * as desk from "./desk";
 import * as events from "./events";
 import * as fields from "./fields";
 import * as floors from "./floors";
+import * as forms from "./forms";
 import * as home from "./home";
 import * as item from "./item";
 import * as links from "./links";
@@ -28,6 +29,7 @@ export const TOPICS = {
   borrow,
   common,
   fields,
+  forms,
   account,
   more,
   notices,

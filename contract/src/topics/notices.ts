@@ -11,6 +11,7 @@ export const NOTICE_KINDS = [
   "booking_cancelled",
   "consultation_cancelled",
   "event_cancelled",
+  "event_changed",
   "event_seat",
   "request_decided",
   "message_replied",

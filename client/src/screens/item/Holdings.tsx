@@ -13,7 +13,7 @@ import { OfferCard } from "./OfferCard";
 export function Holdings({ item }: { item: CatalogueItem }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { offers, title } = item;
+  const { offers, title, isbn } = item;
   const [volume, setVolume] = useState(
     () => offers.find((offer) => offer.reservationId ?? offer.loanId)?.volume,
   );
@@ -27,7 +27,7 @@ export function Holdings({ item }: { item: CatalogueItem }) {
         <Button
           variant="outlined"
           label={t("search.request")}
-          onPress={() => navigate("Requests", { title })}
+          onPress={() => navigate("Requests", { title, isbn: isbn ?? undefined })}
         />
       </Card>
     );

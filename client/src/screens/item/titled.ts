@@ -1,3 +1,5 @@
+import { joined } from "../../components/text/wording";
+
 /** What a loan, a reservation and a search result all say about their title. */
 export interface Titled {
   itemId: string;
@@ -7,5 +9,4 @@ export interface Titled {
 }
 
 /** Catalogue names hold commas, as in "Austen, Jane", so authors are parted by semicolons. */
-export const bylineOf = ({ authors, volume }: Titled): string =>
-  [volume, authors.join("; ")].filter(Boolean).join(" · ");
+export const bylineOf = ({ authors, volume }: Titled): string => joined(volume, authors.join("; "));

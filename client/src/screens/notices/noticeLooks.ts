@@ -13,6 +13,7 @@ export const NOTICE_LOOKS = {
   booking_cancelled: { tone: "bad", icon: "no-meeting-room", screen: "Booking" },
   consultation_cancelled: { tone: "bad", icon: "person-off", screen: "Consultations" },
   event_cancelled: { tone: "bad", icon: "event-busy", screen: "Event" },
+  event_changed: { tone: "caution", icon: "edit-calendar", screen: "Event" },
   event_seat: { tone: "good", icon: "event-seat", screen: "Event" },
   request_decided: { tone: "booked", icon: "rule", screen: "Requests" },
   message_replied: { tone: "booked", icon: "forum", screen: "Contact" },

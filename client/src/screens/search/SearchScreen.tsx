@@ -1,3 +1,4 @@
+import { cleanIsbn } from "@library-patron/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -95,7 +96,7 @@ export function SearchScreen() {
           text: t(filterCount > 0 ? "search.noneFiltered" : "search.noneText"),
           action: {
             label: t("search.request"),
-            onPress: () => navigate("Requests", { title: q }),
+            onPress: () => navigate("Requests", cleanIsbn(q) ? { isbn: q } : { title: q }),
           },
         }}
       />

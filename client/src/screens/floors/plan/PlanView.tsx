@@ -1,22 +1,16 @@
 import type { Floor, Pin } from "@library-patron/contract";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { IconButton } from "../../../components/buttons/IconButton";
 import { Message } from "../../../components/status/Message";
 import { RefreshBar } from "../../../components/status/RefreshBar";
+import { AnimatedView } from "./motion";
 import { PinMarker } from "./PinMarker";
+import { usePanZoom } from "./usePanZoom";
 import { usePlanImage } from "./usePlanImage";
-import {
-  MAX_ZOOM,
-  nearestWithin,
-  project,
-  wholeOf,
-  type Point,
-  type Projection,
-  type Viewport,
-} from "./viewport";
+import { nearestWithin, project, wholeOf, type Point } from "./viewport";
+import { ZoomButtons } from "./ZoomButtons";
 
 interface Props {
   /** Give the view a `key` of the floor's id, so that each floor starts whole. */
@@ -27,7 +21,6 @@ interface Props {
 }
 
 const THUMB_REACH = 24;
-const ZOOM_STEP = 1.7;
 /** Labels appear once the plan is drawn this wide, and they have room. */
 const LABELLED_FROM_WIDTH = 900;
 
@@ -36,41 +29,24 @@ export function PlanView({ floor, chosenId, onTap }: Props) {
   const { t } = useTranslation();
   const image = usePlanImage(floor.planImageUrl);
   const [frame, setFrame] = useState({ width: 1, height: 1 });
-  const [viewport, setViewport] = useState(wholeOf(floor));
-  const view = project(viewport, floor, frame);
-  const move = (next: (current: Projection) => Viewport) =>
-    setViewport((current) => next(project(current, floor, frame)));
-
-  const { x, y } = floor.pins.find((pin) => pin.id === chosenId) ?? {};
-  useEffect(() => {
-    if (x !== undefined && y !== undefined) setViewport(({ zoom }) => ({ zoom, centre: { x, y } }));
-  }, [x, y]);
-
-  const zoomed = view.zoom > 1;
+  const chosen = floor.pins.find((pin) => pin.id === chosenId);
+  const { gesture, sheetStyle, zoom, zoomTo, current } = usePanZoom(floor, frame, chosen);
+  const labelled = project(wholeOf(floor), floor, frame).sheet.width * zoom >= LABELLED_FROM_WIDTH;
   const tap = Gesture.Tap()
+    .withTestId("plan-tap")
     .runOnJS(true)
     .maxDistance(8)
     .onStart((touch) => {
-      const point = view.pixelAt(touch);
-      onTap(point, nearestWithin(floor.pins, point, THUMB_REACH / view.scale));
+      const { pixelAt, scale } = current();
+      const point = pixelAt(touch);
+      onTap(point, nearestWithin(floor.pins, point, THUMB_REACH / scale));
     });
-  // While the whole plan shows, a drag belongs to the page.
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(zoomed)
-    .minDistance(6)
-    .onChange(({ changeX, changeY }) => move((now) => now.dragged({ x: changeX, y: changeY })));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      move((now) => now.zoomed(scaleChange, { x: focalX, y: focalY })),
-    );
 
   return (
     <View className="gap-1">
       <GestureDetector
-        gesture={Gesture.Race(Gesture.Simultaneous(pinch, drag), tap)}
-        touchAction={zoomed ? "none" : "pan-y"}
+        gesture={Gesture.Race(gesture, tap)}
+        touchAction={zoom > 1 ? "none" : "pan-y"}
       >
         <View
           accessible
@@ -81,7 +57,10 @@ export function PlanView({ floor, chosenId, onTap }: Props) {
           className="w-full overflow-hidden rounded-xl bg-white"
           style={{ aspectRatio: Math.min(1.5, Math.max(0.8, floor.width / floor.height)) }}
         >
-          <View style={{ position: "absolute", pointerEvents: "none", ...view.sheet }}>
+          <AnimatedView
+            testID="plan-sheet"
+            style={[{ position: "absolute", pointerEvents: "none" }, sheetStyle]}
+          >
             {image.uri && (
               <Image
                 source={{ uri: image.uri }}
@@ -96,33 +75,14 @@ export function PlanView({ floor, chosenId, onTap }: Props) {
                 pin={pin}
                 plan={floor}
                 chosen={pin.id === chosenId}
-                labelled={view.sheet.width >= LABELLED_FROM_WIDTH}
+                labelled={labelled}
               />
             ))}
-          </View>
+          </AnimatedView>
         </View>
       </GestureDetector>
       <RefreshBar active={image.loading} />
-      <View className="-mb-2 flex-row justify-end">
-        <IconButton
-          icon="zoom-out"
-          label={t("floors.zoomOut")}
-          disabled={!zoomed}
-          onPress={() => move((now) => now.zoomed(1 / ZOOM_STEP))}
-        />
-        <IconButton
-          icon="zoom-in"
-          label={t("floors.zoomIn")}
-          disabled={view.zoom >= MAX_ZOOM}
-          onPress={() => setViewport({ ...viewport, zoom: view.zoom * ZOOM_STEP })}
-        />
-        <IconButton
-          icon="fit-screen"
-          label={t("floors.fit")}
-          disabled={!zoomed}
-          onPress={() => setViewport({ ...viewport, zoom: 1 })}
-        />
-      </View>
+      <ZoomButtons zoom={zoom} onZoom={zoomTo} />
       {image.failed && (
         <Message tone="caution" text={t("floors.planFailed")} onRetry={image.retry} />
       )}

@@ -16,7 +16,10 @@ export interface Viewport {
 
 export const MAX_ZOOM = 8;
 
-const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
+function clamp(value: number, low: number, high: number) {
+  "worklet";
+  return Math.min(high, Math.max(low, value));
+}
 
 export const wholeOf = (plan: Size): Viewport => ({
   zoom: 1,
@@ -25,6 +28,7 @@ export const wholeOf = (plan: Size): Viewport => ({
 
 /** Converts between a plan's pixels and the frame that shows it, and moves the one in the other. */
 export function project(wanted: Viewport, plan: Size, frame: Size) {
+  "worklet";
   const zoom = clamp(wanted.zoom, 1, MAX_ZOOM);
   const scale = Math.min(frame.width / plan.width, frame.height / plan.height) * zoom;
   const keptInView = (centre: number, planLength: number, frameLength: number) => {
@@ -62,8 +66,6 @@ export function project(wanted: Viewport, plan: Size, frame: Size) {
     },
   };
 }
-
-export type Projection = ReturnType<typeof project>;
 
 export function nearestWithin<Item extends Point>(items: Item[], to: Point, reach: number) {
   const distance = (item: Item) => Math.hypot(item.x - to.x, item.y - to.y);

@@ -1,6 +1,6 @@
-import { consultationCalls, eventCalls } from "@library-patron/contract";
+import { consultationCalls, eventCalls, patronCalls } from "@library-patron/contract";
 import { expect, test } from "vitest";
-import { button, field, gone, inspect, openApp, see, startLibrary } from "./support";
+import { button, card, field, gone, inspect, openApp, see, startLibrary } from "./support";
 
 test("the second patron for one seat is waitlisted, and gets it when the first cancels", async () => {
   const library = await startLibrary({ settings: { timeZone: "Europe/Berlin" } });
@@ -87,4 +87,27 @@ test("a consultation is offered, booked from the week calendar and cancelled", a
   await gone(page, "Coming up");
   const { results } = await library.staff.call(consultationCalls.schedule);
   expect(results.map(({ status }) => status)).toEqual(["open", "open"]);
+});
+
+test("of two advisers who offer a topic at one time, the patron chooses one", async () => {
+  const library = await startLibrary();
+  const colleague = await library.patron({ name: "Mira Chen" });
+  await library.staff.call(patronCalls.changeStanding, {
+    params: { id: colleague.id },
+    body: { role: "staff" },
+  });
+  const body = { topic: "Citing", start: "2030-01-08T14:00:00Z", end: "2030-01-08T15:00:00Z" };
+  for (const adviser of [library.staff, colleague])
+    await adviser.call(consultationCalls.offer, { body });
+
+  const page = await openApp(library, {
+    as: await library.patron(),
+    path: "/consultations/Citing",
+  });
+  await button(page, /14:00–15:00, Free/).click();
+  await page.getByRole("radio", { name: "Sam Okafor" }).waitFor();
+  await page.getByRole("radio", { name: "Mira Chen" }).click();
+  await inspect(page, "consult-advisers");
+  await button(page, "Confirm").click();
+  await see(card(page, "Citing"), "Mira Chen");
 });

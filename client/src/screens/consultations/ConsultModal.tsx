@@ -1,6 +1,8 @@
 import { consultationNotes, type ConsultSlot } from "@library-patron/contract";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
+import { RadioGroup } from "../../components/fields/RadioGroup";
 import { FormText } from "../../components/forms/FormText";
 import { ModalCard } from "../../components/overlays/ModalCard";
 import { showToast } from "../../components/overlays/toast";
@@ -13,10 +15,12 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation } from "../../routes/navigation";
 import { consultationsApi } from "../../services/consultations";
 
-export function ConsultModal({ slot, onClose }: { slot: ConsultSlot; onClose: () => void }) {
+/** Books a slot, or one of several that are on offer at about the same time. */
+export function ConsultModal({ slots, onClose }: { slots: ConsultSlot[]; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const [slot, setSlot] = useState(slots[0]);
   const form = useSchemaForm(consultationNotes, { notes: "" });
   const book = useAction(consultationsApi.endpoints.bookConsultation, {
     inline: true,
@@ -26,10 +30,26 @@ export function ConsultModal({ slot, onClose }: { slot: ConsultSlot; onClose: ()
       navigation.popTo("Consultations");
     },
   });
+  if (!slot) return null;
   return (
     <ModalCard title={slot.topic} onClose={onClose}>
-      <AppText bold>{format.span(slot.start, slot.end)}</AppText>
-      <Fact label={t("consultations.adviser")} value={slot.staffName} />
+      {slots.length > 1 ? (
+        <RadioGroup
+          label={t("consultations.adviser")}
+          options={slots.map((each) => ({
+            value: each.id,
+            label: each.staffName,
+            detail: format.span(each.start, each.end),
+          }))}
+          value={slot.id}
+          onChange={(id) => setSlot(slots.find((each) => each.id === id))}
+        />
+      ) : (
+        <>
+          <AppText bold>{format.span(slot.start, slot.end)}</AppText>
+          <Fact label={t("consultations.adviser")} value={slot.staffName} />
+        </>
+      )}
       <FormText form={form} name="notes" label={t("consultations.notes")} multiline />
       <ActionMessage action={book} />
       <Button

@@ -19,7 +19,7 @@ export function ConsultWeekScreen() {
   const params = useParams<"ConsultWeek">();
   const today = format.isoDate(useNow());
   const [from, setFrom] = useState(calendarDate.safeParse(params.from).data ?? today);
-  const [chosen, setChosen] = useState<ConsultSlot>();
+  const [chosen, setChosen] = useState<ConsultSlot[]>();
   const query = consultationsApi.useConsultWeekQuery({ query: { topic: params.topic, from } });
   return (
     <View className={`flex-1 gap-2 ${column("wide")}`}>
@@ -48,7 +48,7 @@ export function ConsultWeekScreen() {
       <QueryView query={query}>
         {({ results }) => <SlotWeek from={from} slots={results} onChoose={setChosen} />}
       </QueryView>
-      {chosen && <ConsultModal slot={chosen} onClose={() => setChosen(undefined)} />}
+      {chosen && <ConsultModal slots={chosen} onClose={() => setChosen(undefined)} />}
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { Message } from "../../components/status/Message";
 import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useNow } from "../../hooks/useNow";
+import { groupSlots, type SlotGroup } from "./slotGroups";
 
 const ROW_MINUTES = SLOT / MINUTE;
 const TIMES = slotsOf({ start: 0, end: DAY }).map((at) => toIso(at).slice(11, 16));
@@ -23,7 +24,8 @@ const TIMES = slotsOf({ start: 0, end: DAY }).map((at) => toIso(at).slice(11, 16
 interface Props {
   from: string;
   slots: ConsultSlot[];
-  onChoose: (slot: ConsultSlot) => void;
+  /** Receives the open slots of one block. */
+  onChoose: (slots: ConsultSlot[]) => void;
 }
 
 export function SlotWeek({ from, slots, onChoose }: Props) {
@@ -32,16 +34,19 @@ export function SlotWeek({ from, slots, onChoose }: Props) {
   const rowOf = (at: number) => wallMinutes(at, timeZone) / ROW_MINUTES;
   const today = format.isoDate(now);
 
-  const blockOf = (slot: ConsultSlot): GridBlock => {
-    const { start, end } = spanOf(slot);
-    const open = slot.status === "open";
+  const blockOf = ({ start, end, slots }: SlotGroup): GridBlock => {
+    const open = slots.filter(({ status }) => status === "open");
+    const spoken = slots.map(
+      (slot) =>
+        `${format.span(slot.start, slot.end)}, ${t(slot.status === "open" ? "bookings.free" : "bookings.yours")}`,
+    );
     return {
       row: rowOf(start),
       rows: (end - start) / SLOT,
-      look: open ? "offered" : "own",
+      look: open.length > 0 ? "offered" : "own",
       text: format.time(start),
-      spoken: `${format.span(start, end)}, ${t(open ? "bookings.free" : "bookings.yours")}`,
-      onPress: open ? () => onChoose(slot) : undefined,
+      spoken: [...new Set(spoken)].join("; "),
+      onPress: open.length > 0 ? () => onChoose(open) : undefined,
     };
   };
   const columns = Array.from({ length: 7 }, (_, days): GridColumn => {
@@ -51,7 +56,8 @@ export function SlotWeek({ from, slots, onChoose }: Props) {
       label: format.weekday(date),
       detail: format.custom(date, { day: "numeric" }),
       nowRow: date === today ? rowOf(now) : date < today ? TIMES.length : -1,
-      blocks: () => slots.filter(({ start }) => format.isoDate(start) === date).map(blockOf),
+      blocks: () =>
+        groupSlots(slots.filter(({ start }) => format.isoDate(start) === date)).map(blockOf),
     };
   });
 

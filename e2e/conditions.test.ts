@@ -55,7 +55,7 @@ test("staff add an area, learn its id and delete it", async () => {
   await see(page, (await library.staff.call(areaCalls.list)).results[0]!.id);
   await inspect(page, "conditions-editor");
 
-  await button(page, "Delete area").click();
+  await button(page, "Delete").click();
   await button(page.getByRole("dialog"), "Delete").click();
   await see(page, "No areas yet");
   await inspect(page, "conditions-staff");

@@ -47,6 +47,15 @@ test("a new library's first staff member is led through its set-up", async () =>
   await inspect(page, "desk-import");
 });
 
+test("a library that is on UTC can tick off the time zone", async () => {
+  const library = await startLibrary();
+  const page = await openApp(library, { as: library.staff, path: "/staff" });
+  await button(page, "Choose the time zone").click();
+  await button(page, "Stay on UTC").click();
+  await button(page, "Save").click();
+  await see(page, "Set up your library (2 of 4)");
+});
+
 test("staff find a patron, and verify, suspend and promote them", async () => {
   const { library, staff, ana } = await startDesk();
   await ana.call(accountCalls.change, { body: { cardNumber: "4711" } });

@@ -47,3 +47,22 @@ test("staff list an e-resource and a guide, and a patron opens them without the 
   await button(desk.getByRole("dialog"), "Delete").click();
   await see(desk, "No guides yet");
 });
+
+test("Escape leaves an editor, after asking about unsaved input; a deleted record has none", async () => {
+  const library = await startLibrary();
+  const page = await openApp(library, { as: library.staff, path: "/staff/guides" });
+  await button(page, "Add a guide").click();
+  await field(page, "Title").fill("Citing");
+  await page.keyboard.press("Escape");
+  await button(page, "Keep editing").click();
+  expect(await field(page, "Title").inputValue()).toBe("Citing");
+  await page.keyboard.press("Escape");
+  await button(page, "Discard").click();
+  await see(page, "No guides yet");
+  await page.keyboard.press("Escape");
+  await see(page, "My Loans");
+
+  await page.goto("/staff/guide/deleted");
+  await see(page, "It may have been removed");
+  expect(await button(page, "Save").count()).toBe(0);
+});

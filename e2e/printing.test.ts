@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { printCalls } from "@library-patron/contract";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
+import { drawFloors } from "../server/src/demo/building/floors";
 import { pdfOf } from "../server/src/testing/documents";
 import { printingPatron } from "../server/src/testing/printing";
 import { button, card, field, inspect, openApp, see, startLibrary } from "./support";
@@ -46,14 +47,41 @@ test("check 9: with 100 cents, three colour pages are refused and three mono pag
   await see(balance, "€1.00");
 });
 
+test("an image is uploaded once, and a PDF under an image's name still gets its price", async () => {
+  const library = await startLibrary();
+  const ana = await library.patron();
+  await library.staff.call(printCalls.topUp, { params: { id: ana.id }, body: { cents: 100 } });
+  const page = await openApp(library, { as: ana, path: "/print" });
+  const uploads: string[] = [];
+  page.on("request", (request) => request.method() === "POST" && uploads.push(request.url()));
+
+  await choose(page, "plan.PNG", drawFloors()[0]!.png);
+  await button(page, "Send to printer").click();
+  await see(card(page, "plan.PNG"), "Queued");
+  expect(uploads).toEqual([`${library.url}/api/print-jobs`]);
+
+  await choose(page, "essay.png", pdf);
+  await button(page, "Send to printer").click();
+  await see(page, "3 pages");
+  await button(page, "Send to printer").click();
+  await see(card(page, "Print balance"), "€0.60");
+});
+
 test("staff top up a balance, set the rates, and print a job by hand", async () => {
   const library = await startLibrary();
   const person = await library.patron({ name: "Ana Costa" });
   const ana = await printingPatron(`${library.url}/api`, library.staff, person, 0);
   const desk = await openApp(library, { as: library.staff, path: `/desk/patrons/${person.id}` });
-  await field(desk, "Amount in EUR").fill("2,30");
-  await button(desk, "Top up").click();
-  await button(desk.getByRole("dialog"), "Top up").click();
+  const change = async (amount: string, way: string) => {
+    await field(desk, "Amount in EUR").fill(amount);
+    await button(desk, way).click();
+    await button(desk.getByRole("dialog"), way).click();
+  };
+  await change("12,30", "Top up");
+  await see(desk, "The balance is now €12.30");
+  await change("12.31", "Take off");
+  await see(desk, "That is more than the balance.");
+  await change("10", "Take off");
   await see(desk, "The balance is now €2.30");
 
   await desk.goto(`${library.url}/staff/print-rates`);

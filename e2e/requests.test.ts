@@ -48,3 +48,12 @@ test("checks 4 and 5: a fruitless search becomes a request, which staff approve"
   await card(page, "Zxqv Blorft").scrollIntoViewIfNeeded();
   await inspect(page, "requests-list");
 });
+
+test("a fruitless search for an ISBN fills in the ISBN, and leaves the title empty", async () => {
+  const library = await startLibrary();
+  const page = await openApp(library, { as: await library.patron(), path: "/search" });
+  await page.getByRole("searchbox").fill("9780306406157");
+  await button(page, "Request from another library").click();
+  expect(await field(page, "ISBN (optional)").inputValue()).toBe("9780306406157");
+  expect(await field(page, "Title").inputValue()).toBe("");
+});

@@ -42,6 +42,7 @@ export const en = {
   resource: "Room or PC",
   add: "Add a room or PC",
   noResources: "No rooms or PCs yet",
+  noResourcesText: "Patrons can book what you add here at once.",
   kind: "Kind",
   kinds: {
     room: "Room",
@@ -110,6 +111,7 @@ export const de: typeof en = {
   resource: "Raum oder PC",
   add: "Raum oder PC hinzufügen",
   noResources: "Noch keine Räume oder PCs",
+  noResourcesText: "Was Sie hier anlegen, lässt sich sofort buchen.",
   kind: "Art",
   kinds: {
     room: "Raum",

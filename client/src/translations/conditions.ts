@@ -18,7 +18,6 @@ export const en = {
     cold: "Cold",
     hot: "Hot",
   },
-  valueBand: "{{band}} · {{value}}",
   stale: "Stale",
   noReadings: "No readings yet",
   measuredAt: "Measured {{when}}",
@@ -38,7 +37,6 @@ export const en = {
   noAreasHelp: "Add one for each place that has a sensor.",
   name: "Name",
   sensorId: "Area ID for the sensor gateway",
-  deleteArea: "Delete area",
   deleteAreaHelp: "Its readings are deleted too.",
   refusals: {
     unknown_area: "This area no longer exists.",
@@ -71,7 +69,6 @@ export const de: typeof en = {
     cold: "Kalt",
     hot: "Heiß",
   },
-  valueBand: "{{band}} · {{value}}",
   stale: "Veraltet",
   noReadings: "Noch keine Messwerte",
   measuredAt: "Gemessen {{when}}",
@@ -92,7 +89,6 @@ export const de: typeof en = {
   noAreasHelp: "Legen Sie für jeden Ort mit Sensor einen an.",
   name: "Name",
   sensorId: "Bereichs-ID für das Sensor-Gateway",
-  deleteArea: "Bereich löschen",
   deleteAreaHelp: "Seine Messwerte werden mitgelöscht.",
   refusals: {
     unknown_area: "Diesen Bereich gibt es nicht mehr.",

@@ -48,6 +48,7 @@ export const en = {
     has_overdue: "This patron has overdue loans.",
     loan_limit: "This patron has reached the loan limit.",
     return_pending: "The patron has asked to return this copy.",
+    insufficient_balance: "That is more than the balance.",
   },
   override: {
     open: "Override",
@@ -196,6 +197,7 @@ export const en = {
       token_revoked: "Token revoked",
       settings_changed: "Settings changed",
       topped_up: "Print balance topped up",
+      top_up_corrected: "Print balance reduced",
     },
   },
   tokens: {
@@ -234,6 +236,7 @@ export const en = {
     timeZoneHint: "Days are counted in this zone, for example Europe/Berlin",
     notATimeZone: "Enter a zone like Europe/Berlin",
     useZone: "Use {{timeZone}}",
+    keepUtc: "Stay on UTC",
     pickupHint: "Shown with every reservation that is ready",
     labels: {
       libraryName: "Library name",
@@ -334,6 +337,7 @@ export const de: typeof en = {
     has_overdue: "Diese Person hat überfällige Ausleihen.",
     loan_limit: "Diese Person hat das Ausleihlimit erreicht.",
     return_pending: "Für dieses Exemplar ist die Rückgabe angekündigt.",
+    insufficient_balance: "Das ist mehr als das Guthaben.",
   },
   override: {
     open: "Ausnahme machen",
@@ -489,6 +493,7 @@ export const de: typeof en = {
       token_revoked: "Token widerrufen",
       settings_changed: "Einstellungen geändert",
       topped_up: "Druckguthaben aufgeladen",
+      top_up_corrected: "Druckguthaben verringert",
     },
   },
   tokens: {
@@ -529,6 +534,7 @@ export const de: typeof en = {
     timeZoneHint: "In dieser Zone werden Tage gezählt, zum Beispiel Europe/Berlin",
     notATimeZone: "Geben Sie eine Zone wie Europe/Berlin ein",
     useZone: "{{timeZone}} verwenden",
+    keepUtc: "Bei UTC bleiben",
     pickupHint: "Steht bei jeder abholbereiten Vormerkung",
     labels: {
       libraryName: "Name der Bibliothek",
@@ -544,7 +550,7 @@ export const de: typeof en = {
       checkoutRadiusMetres: "Umkreis in Metern",
       verifiedOnly: "Nur geprüfte Konten",
       timeZone: "Zeitzone",
-      printCentsMono: "Druckpreis schwarz-weiß",
+      printCentsMono: "Druckpreis Schwarzweiß",
       printCentsColour: "Druckpreis Farbe",
       currency: "Währung",
       libraryPhone: "Telefon",

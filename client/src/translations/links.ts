@@ -32,8 +32,6 @@ export const en = {
   subjects: "Subjects",
   subjectsHint: "Separate them with commas",
   subjectsInvalid: "Use at most 20 subjects of up to 100 characters",
-  removeTitle: "Remove “{{name}}”?",
-  removed: "Removed",
   refusals: {},
 };
 
@@ -71,7 +69,5 @@ export const de: typeof en = {
   subjects: "Fachgebiete",
   subjectsHint: "Durch Kommas getrennt",
   subjectsInvalid: "Höchstens 20 Fachgebiete mit je 100 Zeichen",
-  removeTitle: "„{{name}}“ entfernen?",
-  removed: "Entfernt",
   refusals: {},
 };

@@ -28,6 +28,7 @@ export const ACTIVITY_ACTIONS = [
   "token_revoked",
   "settings_changed",
   "topped_up",
+  "top_up_corrected",
 ] as const;
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 

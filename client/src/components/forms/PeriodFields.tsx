@@ -13,13 +13,13 @@ export function PeriodFields<Typed extends TypedPeriod, Checked>({
   const bound = (name: keyof TypedPeriod) => ({
     form,
     name: name as FieldPath<Typed>,
-    label: t(`events.period.${name}`),
+    label: t(`forms.period.${name}`),
   });
   return (
     <>
       <FormDate {...bound("date")} />
       <FormDate {...bound("from")} mode="time" />
-      <FormDate {...bound("to")} mode="time" invalidText={t("events.period.endFirst")} />
+      <FormDate {...bound("to")} mode="time" invalidText={t("forms.period.endFirst")} />
       {severalDays && <FormDate {...bound("lastDate")} />}
     </>
   );

@@ -2,7 +2,7 @@ import type { OwnBooking } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { ButtonRow } from "../../components/buttons/ButtonRow";
-import { confirm } from "../../components/overlays/confirm";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { showToast } from "../../components/overlays/toast";
 import { useAction } from "../../hooks/useAction";
 import { useAppNavigation } from "../../routes/navigation";
@@ -25,11 +25,6 @@ export function BookingActions({ booking }: { booking: OwnBooking }) {
   if (status !== "booked" && status !== "checked_in") return null;
 
   const input = { params: { id } };
-  async function askToRelease() {
-    const question = { title: t("bookings.releaseTitle"), message: t("bookings.releaseText") };
-    if (await confirm({ ...question, confirmLabel: t("bookings.release") }))
-      await release.run(input);
-  }
   return (
     <>
       {status === "booked" && (
@@ -47,11 +42,11 @@ export function BookingActions({ booking }: { booking: OwnBooking }) {
           action={extend}
           onPress={() => extend.run(input)}
         />
-        <Button
-          variant="outlined"
+        <ConfirmButton
           label={t("bookings.release")}
           action={release}
-          onPress={askToRelease}
+          question={{ title: t("bookings.releaseTitle"), message: t("bookings.releaseText") }}
+          onConfirm={() => release.run(input)}
         />
       </ButtonRow>
       {pinId && (

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { ListCard } from "../../components/cards/ListCard";
-import { QueryList } from "../../components/frames/QueryList";
-import { resultsOf } from "../../components/frames/query";
+import { RecordList } from "../../components/forms/RecordList";
+import { joined } from "../../components/text/wording";
 import { useAppNavigation } from "../../routes/navigation";
 import { bookingsApi } from "../../services/bookings";
 
@@ -10,22 +8,23 @@ export function ManageResourcesScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   return (
-    <QueryList
+    <RecordList
       query={bookingsApi.useResourcesQuery()}
-      rowsOf={resultsOf}
-      keyOf={({ id }) => id}
-      header={
-        <Button label={t("bookings.add")} icon="add" onPress={() => navigate("EditResource")} />
-      }
-      renderRow={({ id, name, kind, capacity, smart }) => (
-        <ListCard
-          title={name}
-          subtitle={`${t(`bookings.kinds.${kind}`)} · ${t("bookings.seats", { count: capacity })}`}
-          chips={[smart && { label: t("bookings.smart") }]}
-          onPress={() => navigate("EditResource", { id })}
-        />
-      )}
-      empty={{ icon: "meeting-room", title: t("bookings.noResources") }}
+      cardOf={({ name, kind, capacity, smart }) => ({
+        title: name,
+        subtitle: joined(
+          t(`bookings.kinds.${kind}`),
+          kind === "room" && t("bookings.seats", { count: capacity }),
+        ),
+        chips: [smart && { label: t("bookings.smart") }],
+      })}
+      addLabel={t("bookings.add")}
+      onEdit={(params) => navigate("EditResource", params)}
+      empty={{
+        icon: "meeting-room",
+        title: t("bookings.noResources"),
+        text: t("bookings.noResourcesText"),
+      }}
     />
   );
 }

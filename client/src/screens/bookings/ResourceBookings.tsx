@@ -3,6 +3,7 @@ import { RowGroup } from "../../components/cards/RowGroup";
 import { Section } from "../../components/cards/Section";
 import { QueryView } from "../../components/frames/QueryView";
 import { AppText } from "../../components/text/AppText";
+import { nameOf } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
 import { bookingsApi } from "../../services/bookings";
 
@@ -18,7 +19,7 @@ export function ResourceBookings({ id }: { id: string }) {
           ) : (
             <RowGroup
               rows={results.map(({ attendee, start, end }) => ({
-                label: attendee.name || attendee.email,
+                label: nameOf(attendee),
                 detail: format.span(start, end),
               }))}
             />

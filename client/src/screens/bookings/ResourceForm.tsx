@@ -5,10 +5,11 @@ import { FormChoice } from "../../components/forms/FormChoice";
 import { FormNumber } from "../../components/forms/FormNumber";
 import { FormSwitch } from "../../components/forms/FormSwitch";
 import { FormText } from "../../components/forms/FormText";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { bookingsApi } from "../../services/bookings";
 import { PlaceFields } from "../floors/PlaceFields";
-import { RecordEditor } from "../../components/forms/RecordEditor";
+import { ResourceBookings } from "./ResourceBookings";
 
 const BLANK = {
   kind: "room",
@@ -28,7 +29,9 @@ export function ResourceForm({ resource }: { resource?: Resource }) {
   return (
     <RecordEditor
       form={form}
-      saved={resource && { ...resource, consequence: t("events.deleteTells") }}
+      saved={resource}
+      consequence={t("events.deleteTells")}
+      related={resource && <ResourceBookings id={resource.id} />}
       add={addResource}
       change={changeResource}
       remove={removeResource}

@@ -1,8 +1,8 @@
 import { MEASURES, type Area } from "@library-patron/contract";
-import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/cards/ListCard";
 import type { IconName } from "../../components/icons/Icon";
 import type { ChipProps } from "../../components/status/Chip";
+import { joined } from "../../components/text/wording";
 import { useAppNavigation } from "../../routes/navigation";
 import { useAreaStatus } from "./useAreaStatus";
 import { useMeasureText } from "./useMeasureText";
@@ -16,7 +16,6 @@ const ICONS = {
 
 /** An area's status in a line of chips. */
 export function AreaStrip({ area }: { area: Area }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const textOf = useMeasureText();
   const { subtitle, warning } = useAreaStatus(area);
@@ -24,7 +23,7 @@ export function AreaStrip({ area }: { area: Area }) {
   const values = MEASURES.map((measure): ChipProps | null => {
     if (!latest) return null;
     const { figure, unit, band, tone } = textOf(measure, latest[measure]);
-    const label = t("conditions.valueBand", { value: `${figure} ${unit}`, band });
+    const label = joined(band, `${figure} ${unit}`);
     return { label, tone, icon: ICONS[measure] };
   });
   return (

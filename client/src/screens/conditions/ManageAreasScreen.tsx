@@ -1,29 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { ListCard } from "../../components/cards/ListCard";
-import { resultsOf } from "../../components/frames/query";
-import { QueryList } from "../../components/frames/QueryList";
+import { RecordList } from "../../components/forms/RecordList";
 import { useAppNavigation } from "../../routes/navigation";
 import { conditionsApi } from "../../services/conditions";
 
 export function ManageAreasScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const edit = (id?: string) => navigation.navigate("EditArea", { id });
+  const { navigate } = useAppNavigation();
   return (
-    <QueryList
+    <RecordList
       query={conditionsApi.useAreasQuery()}
-      rowsOf={resultsOf}
-      keyOf={(area) => area.id}
-      header={<Button label={t("conditions.addArea")} icon="add" onPress={edit} />}
-      renderRow={({ id, name, floorName, stale, latest }) => (
-        <ListCard
-          title={name}
-          subtitle={floorName}
-          chips={[stale && { label: t(latest ? "conditions.stale" : "conditions.noReadings") }]}
-          onPress={() => edit(id)}
-        />
-      )}
+      cardOf={({ name, floorName, stale, latest }) => ({
+        title: name,
+        subtitle: floorName,
+        chips: [stale && { label: t(latest ? "conditions.stale" : "conditions.noReadings") }],
+      })}
+      addLabel={t("conditions.addArea")}
+      onEdit={(params) => navigate("EditArea", params)}
       empty={{ icon: "sensors", title: t("conditions.noAreas"), text: t("conditions.noAreasHelp") }}
     />
   );

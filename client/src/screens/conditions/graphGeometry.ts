@@ -1,6 +1,6 @@
 import { DAY, STALE_AFTER } from "@library-patron/contract";
 
-export interface Sample {
+interface Sample {
   at: number;
   value: number;
 }

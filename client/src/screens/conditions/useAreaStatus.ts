@@ -1,6 +1,7 @@
 import { isStale, type Area } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import type { ChipProps } from "../../components/status/Chip";
+import { joined } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 
@@ -20,7 +21,7 @@ export function useAreaStatus({ latest, stale: staleWhenSent, floorName }: Area)
   const warning: ChipProps = { label: t("conditions.stale"), tone: "caution", icon: "history" };
   return {
     stale,
-    subtitle: [floorName, t("conditions.measuredAt", { when })].filter(Boolean).join(" · "),
+    subtitle: joined(floorName, t("conditions.measuredAt", { when })),
     warning: stale ? warning : undefined,
   };
 }

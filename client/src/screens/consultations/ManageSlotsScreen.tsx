@@ -1,11 +1,11 @@
-import type { ScheduledSlot } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { ListCard } from "../../components/cards/ListCard";
 import { QueryList } from "../../components/frames/QueryList";
 import { resultsOf } from "../../components/frames/query";
-import { confirm } from "../../components/overlays/confirm";
 import { Fact } from "../../components/text/Fact";
+import { nameAndEmail } from "../../components/text/wording";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../routes/navigation";
@@ -17,14 +17,6 @@ export function ManageSlotsScreen() {
   const { navigate } = useAppNavigation();
   const withdraw = useAction(consultationsApi.endpoints.withdrawSlot);
 
-  async function askToWithdraw({ id, attendee }: ScheduledSlot) {
-    const question = {
-      title: t("consultations.withdrawTitle"),
-      message: attendee ? t("events.deleteTells") : undefined,
-    };
-    if (await confirm({ ...question, confirmLabel: t("common.delete") }))
-      await withdraw.run({ params: { id } });
-  }
   return (
     <QueryList
       query={consultationsApi.useConsultScheduleInfiniteQuery()}
@@ -43,18 +35,21 @@ export function ManageSlotsScreen() {
               : { label: t("bookings.free") },
           ]}
           footer={
-            <Button
-              variant="outlined"
+            <ConfirmButton
               label={t("common.delete")}
               disabled={withdraw.disabled}
-              onPress={() => askToWithdraw(slot)}
+              question={{
+                title: t("consultations.withdrawTitle"),
+                message: slot.attendee ? t("events.deleteTells") : undefined,
+              }}
+              onConfirm={() => withdraw.run({ params: { id: slot.id } })}
             />
           }
         >
           <Fact label={t("consultations.adviser")} value={slot.staffName} />
           <Fact
             label={t("events.whoIsComing")}
-            value={slot.attendee && `${slot.attendee.name} (${slot.attendee.email})`}
+            value={slot.attendee && nameAndEmail(slot.attendee)}
           />
           <Fact label={t("consultations.notes")} value={slot.notes} />
         </ListCard>

@@ -1,11 +1,11 @@
 import type { ConsultSlot } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { ListCard } from "../../components/cards/ListCard";
 import { Icon } from "../../components/icons/Icon";
-import { confirm } from "../../components/overlays/confirm";
 import { showToast } from "../../components/overlays/toast";
 import { AppText } from "../../components/text/AppText";
+import { joined } from "../../components/text/wording";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { consultationsApi } from "../../services/consultations";
@@ -17,25 +17,17 @@ export function OwnConsultation({ slot }: { slot: ConsultSlot }) {
     onSuccess: () => showToast(t("consultations.cancelled")),
   });
 
-  async function askToCancel() {
-    const labels = {
-      confirmLabel: t("consultations.cancel"),
-      cancelLabel: t("consultations.keep"),
-    };
-    if (await confirm({ title: t("consultations.cancelTitle"), ...labels }))
-      await cancel.run({ params: { id: slot.id } });
-  }
   return (
     <ListCard
       title={slot.topic}
-      subtitle={[format.span(slot.start, slot.end), slot.staffName].filter(Boolean).join(" · ")}
+      subtitle={joined(format.span(slot.start, slot.end), slot.staffName)}
       leading={<Icon name="support-agent" />}
       footer={
-        <Button
-          variant="outlined"
+        <ConfirmButton
           label={t("consultations.cancel")}
           action={cancel}
-          onPress={askToCancel}
+          question={{ title: t("consultations.cancelTitle"), cancelLabel: t("consultations.keep") }}
+          onConfirm={() => cancel.run({ params: { id: slot.id } })}
         />
       }
     >

@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Chip, type ChipProps } from "../../components/status/Chip";
 import { AppText } from "../../components/text/AppText";
+import { joined, nameOf } from "../../components/text/wording";
 import { useAppNavigation } from "../../routes/navigation";
 import { RecordLink } from "./RecordLink";
-import { joined, nameOf } from "./wording";
 
 interface Props {
   title: string;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/cards/ListCard";
 import { Icon } from "../../components/icons/Icon";
 import type { ChipProps } from "../../components/status/Chip";
+import { joined } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
 import { seatsLeft } from "./seats";
 
@@ -20,7 +21,7 @@ export function EventCard({ event, onPress }: { event: LibraryEvent; onPress?: (
   return (
     <ListCard
       title={title}
-      subtitle={[format.span(start, end), location].filter(Boolean).join(" · ")}
+      subtitle={joined(format.span(start, end), location)}
       leading={<Icon name="event" />}
       chips={chips}
       onPress={onPress}

@@ -5,11 +5,11 @@ import { FormNumber } from "../../components/forms/FormNumber";
 import { FormText } from "../../components/forms/FormText";
 import { PeriodFields } from "../../components/forms/PeriodFields";
 import { EMPTY_PERIOD, typedPeriod, withPeriod } from "../../components/forms/period";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 import { useFormat } from "../../hooks/useFormat";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useAppNavigation } from "../../routes/navigation";
 import { eventsApi } from "../../services/events";
-import { RecordEditor } from "../../components/forms/RecordEditor";
 
 export function EventForm({ event }: { event?: LibraryEvent }) {
   const { t } = useTranslation();
@@ -28,7 +28,8 @@ export function EventForm({ event }: { event?: LibraryEvent }) {
   return (
     <RecordEditor
       form={form}
-      saved={event && { id: event.id, name: title, consequence: t("events.deleteTells") }}
+      saved={event && { id: event.id, name: title }}
+      consequence={t("events.deleteTells")}
       add={addEvent}
       change={changeEvent}
       remove={cancelEvent}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/cards/ListCard";
 import { QueryList } from "../../components/frames/QueryList";
 import { resultsOf } from "../../components/frames/query";
+import { nameOf } from "../../components/text/wording";
 import { useParams } from "../../routes/navigation";
 import { eventsApi } from "../../services/events";
 
@@ -17,7 +18,7 @@ export function EventGuestsScreen() {
       keyOf={({ id }) => id}
       renderRow={({ attendee, status }) => (
         <ListCard
-          title={attendee.name || attendee.email}
+          title={nameOf(attendee)}
           subtitle={attendee.email}
           chips={[
             {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { AppText } from "../../components/text/AppText";
-import { kindText } from "./pinLooks";
+import { spotText } from "./pinLooks";
 import { stepText } from "./stepText";
 
 interface Props {
@@ -23,7 +23,7 @@ export function DirectionsCard({ goal, floors, onClose }: Props) {
             {goal.pin.label}
           </AppText>
           <AppText variant="small" tone="muted">
-            {`${kindText(goal.pin, t)} · ${goal.floor.name}`}
+            {spotText(goal, t)}
           </AppText>
         </View>
         <View className="-m-2">

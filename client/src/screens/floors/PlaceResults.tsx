@@ -2,7 +2,7 @@ import { searchWords, type Spot } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { EmptyState } from "../../components/status/EmptyState";
-import { kindText, pinRow } from "./pinLooks";
+import { kindText, pinRow, spotText } from "./pinLooks";
 
 interface Props {
   spots: Spot[];
@@ -32,7 +32,7 @@ export function PlaceResults({ spots, typed, onChoose }: Props) {
     <RowGroup
       rows={matches.slice(0, MAX_RESULTS).map((spot) => ({
         ...pinRow(spot.pin, () => onChoose(spot)),
-        detail: `${kindText(spot.pin, t)} · ${spot.floor.name}`,
+        detail: spotText(spot, t),
       }))}
     />
   );

@@ -1,7 +1,8 @@
-import type { Landmark, Pin, PinKind } from "@library-patron/contract";
+import type { Landmark, Pin, PinKind, Spot } from "@library-patron/contract";
 import type { TFunction } from "i18next";
 import type { RowProps } from "../../components/cards/Row";
 import type { IconName } from "../../components/icons/Icon";
+import { joined } from "../../components/text/wording";
 import type { ColourName } from "../../theme/palette";
 
 type Kinded = Pick<Pin, "kind" | "landmark">;
@@ -29,6 +30,9 @@ export const iconOf = ({ kind, landmark }: Kinded): IconName => ICONS[landmark ?
 
 export const kindText = ({ kind, landmark }: Kinded, t: TFunction): string =>
   landmark ? t(`floors.landmarks.${landmark}`) : t(`floors.kinds.${kind}`);
+
+export const spotText = ({ pin, floor }: Spot, t: TFunction): string =>
+  joined(kindText(pin, t), floor.name);
 
 export const pinRow = (pin: Pin, onPress: () => void): RowProps => ({
   label: pin.label,

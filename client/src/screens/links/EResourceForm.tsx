@@ -2,10 +2,10 @@ import { eResourceCalls, type EResource } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { FormText } from "../../components/forms/FormText";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { linksApi } from "../../services/links";
 import { ADDRESS_INPUT } from "./addressInput";
-import { RecordEditor } from "../../components/forms/RecordEditor";
 
 const { body } = eResourceCalls.add;
 const schema = body.extend({

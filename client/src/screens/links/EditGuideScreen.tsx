@@ -1,13 +1,12 @@
-import { Screen } from "../../components/frames/Screen";
+import { RecordScreen } from "../../components/forms/RecordScreen";
 import { useParams } from "../../routes/navigation";
 import { linksApi } from "../../services/links";
 import { GuideForm } from "./GuideForm";
 
 export function EditGuideScreen() {
-  const id = useParams<"EditGuide">()?.id;
   return (
-    <Screen query={linksApi.useGuidesQuery()}>
-      {({ results }) => <GuideForm guide={results.find((row) => row.id === id)} />}
-    </Screen>
+    <RecordScreen query={linksApi.useGuidesQuery()} id={useParams<"EditGuide">()?.id}>
+      {(guide) => <GuideForm guide={guide} />}
+    </RecordScreen>
   );
 }

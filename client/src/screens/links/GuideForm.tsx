@@ -1,10 +1,10 @@
 import { guideCalls, type Guide } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { FormText } from "../../components/forms/FormText";
+import { RecordEditor } from "../../components/forms/RecordEditor";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { linksApi } from "../../services/links";
 import { ADDRESS_INPUT } from "./addressInput";
-import { RecordEditor } from "../../components/forms/RecordEditor";
 
 export function GuideForm({ guide }: { guide?: Guide }) {
   const { t } = useTranslation();

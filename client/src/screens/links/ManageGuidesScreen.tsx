@@ -1,8 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { ListCard } from "../../components/cards/ListCard";
-import { resultsOf } from "../../components/frames/query";
-import { QueryList } from "../../components/frames/QueryList";
+import { RecordList } from "../../components/forms/RecordList";
 import { useAppNavigation } from "../../routes/navigation";
 import { linksApi } from "../../services/links";
 
@@ -10,16 +7,11 @@ export function ManageGuidesScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   return (
-    <QueryList
+    <RecordList
       query={linksApi.useGuidesQuery()}
-      rowsOf={resultsOf}
-      keyOf={({ id }) => id}
-      header={
-        <Button label={t("links.addGuide")} icon="add" onPress={() => navigate("EditGuide")} />
-      }
-      renderRow={({ id, title, url }) => (
-        <ListCard title={title} subtitle={url} onPress={() => navigate("EditGuide", { id })} />
-      )}
+      cardOf={({ title, url }) => ({ title, subtitle: url })}
+      addLabel={t("links.addGuide")}
+      onEdit={(params) => navigate("EditGuide", params)}
       empty={{ icon: "menu-book", title: t("links.noGuides"), text: t("links.addFirst") }}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FormText } from "../../components/forms/FormText";
 import { useSettings } from "../../hooks/useHome";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { SettingsFormScreen } from "./SettingsFormScreen";
+import { SettingsFormScreen } from "../desk/setup/SettingsFormScreen";
 
 export function ContactSettingsScreen() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { InboxMessage, PatronMessage } from "@library-patron/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { joined, nameAndEmail } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
 import { Bubble } from "./Bubble";
-import { senderOf } from "./senderOf";
 
 interface Props {
   message: PatronMessage | InboxMessage;
@@ -17,15 +17,15 @@ export function Exchange({ message, unanswered }: Props) {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const inInbox = "patron" in message;
-  const sender = inInbox ? senderOf(message) : t("messages.you");
+  const sender = inInbox ? nameAndEmail(message.patron) : t("messages.you");
   const { body, reply, createdAt, repliedAt } = message;
   return (
     <View className="gap-2 pb-2">
-      <Bubble text={body} caption={`${sender} · ${dateTime(createdAt)}`} own={!inInbox} />
+      <Bubble text={body} caption={joined(sender, dateTime(createdAt))} own={!inInbox} />
       {reply && repliedAt ? (
         <Bubble
           text={reply}
-          caption={`${t("messages.library")} · ${dateTime(repliedAt)}`}
+          caption={joined(t("messages.library"), dateTime(repliedAt))}
           own={inInbox}
         />
       ) : (

@@ -5,11 +5,11 @@ import { FormText } from "../../components/forms/FormText";
 import { ModalCard } from "../../components/overlays/ModalCard";
 import { showToast } from "../../components/overlays/toast";
 import { ActionMessage } from "../../components/status/ActionMessage";
+import { nameAndEmail } from "../../components/text/wording";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { messagesApi } from "../../services/messages";
 import { Bubble } from "./Bubble";
-import { senderOf } from "./senderOf";
 
 interface Props {
   message: InboxMessage;
@@ -30,7 +30,7 @@ export function ReplyModal({ message, draft, onClose }: Props) {
   });
   return (
     <ModalCard title={t("messages.reply")} onClose={() => onClose(form.getValues("reply"))}>
-      <Bubble text={message.body} caption={senderOf(message)} own={false} />
+      <Bubble text={message.body} caption={nameAndEmail(message.patron)} own={false} />
       <FormText form={form} name="reply" label={t("messages.yourReply")} multiline autoFocus />
       <ActionMessage action={reply} />
       <Button

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/cards/ListCard";
 import type { Tone } from "../../components/status/tones";
 import { AppText } from "../../components/text/AppText";
+import { joined, nameAndEmail } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
-import { senderOf } from "../messages/senderOf";
 
 const STATUS_TONES: Record<PrintJobStatus, Tone> = {
   queued: "caution",
@@ -42,8 +42,8 @@ export function PrintJobCard({ job, footer }: Props) {
       ]}
       footer={footer}
     >
-      {"patron" in job && <AppText>{senderOf(job)}</AppText>}
-      <AppText variant="small">{details.join(" · ")}</AppText>
+      {"patron" in job && <AppText>{nameAndEmail(job.patron)}</AppText>}
+      <AppText variant="small">{joined(...details)}</AppText>
     </ListCard>
   );
 }

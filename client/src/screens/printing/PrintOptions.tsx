@@ -20,7 +20,12 @@ export interface CountedFile {
   pages: number;
 }
 
-export function PrintOptions({ file, pages, onSent }: CountedFile & { onSent: () => void }) {
+interface Props extends CountedFile {
+  onSent: () => void;
+  onPriceChanged: () => void;
+}
+
+export function PrintOptions({ file, pages, onSent, onPriceChanged }: Props) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { user, settings } = useHome();
@@ -31,6 +36,7 @@ export function PrintOptions({ file, pages, onSent }: CountedFile & { onSent: ()
       showToast(t("printing.sent"));
       onSent();
     },
+    onFailure: ({ code }) => code === "price_changed" && onPriceChanged(),
   });
   const change = (changed: Partial<typeof options>) => {
     send.reset();

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { ButtonRow } from "../../components/buttons/ButtonRow";
-import { confirm } from "../../components/overlays/confirm";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { showToast } from "../../components/overlays/toast";
 import { Message } from "../../components/status/Message";
 import { openDownload } from "../../device/openDownload";
@@ -32,15 +32,6 @@ export function QueuedJob({ job }: { job: QueuedPrintJob }) {
     setOpening(false);
   }
 
-  async function fail() {
-    const sure = await confirm({
-      title: t("printing.failTitle"),
-      message: t("printing.failMessage", { amount: money(job.costCents) }),
-      confirmLabel: t("printing.markFailed"),
-    });
-    if (sure) await mark("failed");
-  }
-
   return (
     <PrintJobCard
       job={job}
@@ -55,11 +46,14 @@ export function QueuedJob({ job }: { job: QueuedPrintJob }) {
               disabled={disabled}
               onPress={() => mark("done")}
             />
-            <Button
+            <ConfirmButton
               label={t("printing.markFailed")}
-              variant="outlined"
               disabled={disabled}
-              onPress={fail}
+              question={{
+                title: t("printing.failTitle"),
+                message: t("printing.failMessage", { amount: money(job.costCents) }),
+              }}
+              onConfirm={() => mark("failed")}
             />
           </ButtonRow>
         </>

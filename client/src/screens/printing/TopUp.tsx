@@ -1,18 +1,21 @@
-import { MAX_TOP_UP_CENTS, printCalls, type User } from "@library-patron/contract";
+import { MAX_TOP_UP_CENTS, type User } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { Button } from "../../components/buttons/Button";
+import { ButtonRow } from "../../components/buttons/ButtonRow";
 import { Card } from "../../components/cards/Card";
 import { FormText } from "../../components/forms/FormText";
 import { confirm } from "../../components/overlays/confirm";
 import { showToast } from "../../components/overlays/toast";
 import { ActionMessage } from "../../components/status/ActionMessage";
 import { Figure } from "../../components/text/Figure";
+import { nameOf } from "../../components/text/wording";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { printingApi } from "../../services/printing";
+import { useDeskFailureText } from "../desk/useDeskFailureText";
 
 /** Three decimals are refused: "1.000" may mean one or a thousand. */
 const centsIn = (typed: string) =>
@@ -23,7 +26,7 @@ const amountSchema = z.object({
     .string()
     .trim()
     .transform(centsIn)
-    .refine((cents) => printCalls.topUp.body.safeParse({ cents }).success),
+    .refine((cents) => cents > 0 && cents <= MAX_TOP_UP_CENTS),
 });
 
 /** A patron's print balance, for staff. The query that supplies `patron` must reload with Home. */
@@ -31,21 +34,22 @@ export function TopUp({ patron }: { patron: User }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { currency } = useSettings();
+  const textOf = useDeskFailureText();
   const form = useSchemaForm(amountSchema, { cents: "" });
-  const topUp = useAction(printingApi.endpoints.topUp, {
+  const change = useAction(printingApi.endpoints.topUp, {
     inline: true,
     onSuccess({ printBalance }) {
       form.reset();
       showToast(t("printing.toppedUp", { amount: money(printBalance) }));
     },
   });
-  const submit = form.handleSubmit(async (body) => {
-    const name = patron.name || patron.email;
-    const title = t("printing.topUpTitle", { amount: money(body.cents), name });
-    if (await confirm({ title, confirmLabel: t("printing.topUp") })) {
-      await topUp.run({ params: { id: patron.id }, body });
-    }
-  });
+  const submit = (way: "topUp" | "takeOff") =>
+    form.handleSubmit(async ({ cents }) => {
+      const title = t(`printing.${way}Title`, { amount: money(cents), name: nameOf(patron) });
+      const body = { cents: way === "topUp" ? cents : -cents };
+      if (await confirm({ title, confirmLabel: t(`printing.${way}`) }))
+        await change.run({ params: { id: patron.id }, body });
+    })();
   return (
     <Card>
       <Figure compact value={money(patron.printBalance)} label={t("printing.balance")} />
@@ -55,10 +59,23 @@ export function TopUp({ patron }: { patron: User }) {
         label={t("printing.amount", { currency })}
         invalidText={t("printing.amountInvalid", { min: money(1), max: money(MAX_TOP_UP_CENTS) })}
         inputMode="decimal"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submit("topUp")}
       />
-      <ActionMessage action={topUp} />
-      <Button label={t("printing.topUp")} variant="outlined" action={topUp} onPress={submit} />
+      <ActionMessage action={{ ...change, message: change.failure && textOf(change.failure) }} />
+      <ButtonRow>
+        <Button
+          label={t("printing.topUp")}
+          variant="outlined"
+          action={change}
+          onPress={() => submit("topUp")}
+        />
+        <Button
+          label={t("printing.takeOff")}
+          variant="quiet"
+          disabled={change.disabled}
+          onPress={() => submit("takeOff")}
+        />
+      </ButtonRow>
     </Card>
   );
 }

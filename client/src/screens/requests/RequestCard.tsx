@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 import { ListCard } from "../../components/cards/ListCard";
 import type { Tone } from "../../components/status/tones";
 import { Fact } from "../../components/text/Fact";
+import { joined, nameAndEmail } from "../../components/text/wording";
 import { useFormat } from "../../hooks/useFormat";
-import { senderOf } from "../messages/senderOf";
 
 const STATUS_TONES: Record<RequestStatus, Tone> = {
   submitted: "caution",
@@ -35,11 +35,13 @@ export function RequestCard({ request, footer }: Props) {
       subtitle={request.author}
       chips={[
         { label: t(`requests.status.${status}`), tone: STATUS_TONES[status] },
-        { label: `${t(`requests.kind.${request.kind}`)} · ${day(request.createdAt)}` },
+        { label: joined(t(`requests.kind.${request.kind}`), day(request.createdAt)) },
       ]}
       footer={footer}
     >
-      {"patron" in request && <Fact label={t("requests.from")} value={senderOf(request)} />}
+      {"patron" in request && (
+        <Fact label={t("requests.from")} value={nameAndEmail(request.patron)} />
+      )}
       <Fact label={t("requests.isbn")} value={request.isbn} />
       <Fact label={t("requests.neededBy")} value={neededBy && day(neededBy)} />
       <Fact

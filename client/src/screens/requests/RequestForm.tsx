@@ -1,6 +1,5 @@
 import {
   addCalendarDays,
-  cleanIsbn,
   dateIn,
   isAfterToday,
   ITEM_FORMATS,
@@ -42,7 +41,7 @@ export function RequestForm({ sought }: { sought: { title: string; isbn: string 
   const form = useSchemaForm(schema, {
     ...BLANK,
     kind: "interlibrary",
-    ...(cleanIsbn(sought.title) ? { isbn: sought.title } : sought),
+    ...sought,
   });
   const kind = form.watch("kind");
   useLeaveGuard(Object.keys(form.formState.dirtyFields).some((name) => name !== "kind"));

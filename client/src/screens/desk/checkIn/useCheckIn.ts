@@ -1,7 +1,7 @@
 import { showToast } from "../../../components/overlays/toast";
+import { joined } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { deskApi } from "../../../services/desk";
-import { joined } from "../wording";
 import { useCheckInVerdict } from "./useCheckInVerdict";
 
 /** A check-in by a button. Its row leaves the list, so a toast says where the copy goes. */

@@ -1,8 +1,8 @@
 import type { CheckIn } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
+import { joined } from "../../../components/text/wording";
 import { useFormat } from "../../../hooks/useFormat";
 import type { VerdictProps } from "../scanning/Verdict";
-import { joined } from "../wording";
 
 const LOOKS = {
   reshelve: { tone: "good", icon: "shelves" },

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { ListCard } from "../../../components/cards/ListCard";
 import { confirm } from "../../../components/overlays/confirm";
+import { joined } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { useAppNavigation } from "../../../routes/navigation";
 import { deskApi } from "../../../services/desk";
-import { joined } from "../wording";
 
 const TONES = { available: "good", on_loan: "caution", on_hold: "booked", missing: "bad" } as const;
 

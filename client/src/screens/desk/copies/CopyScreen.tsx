@@ -24,7 +24,6 @@ export function CopyScreen() {
       <ScanField
         label={t("desk.copy.lookUp")}
         onScan={(barcode) => navigation.setParams({ barcode })}
-        onEscape={navigation.goBack}
       />
       {!barcode && (
         <EmptyState icon="manage-search" title={t("desk.copy.ready")} text={t("desk.copy.help")} />

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { AppText } from "../../../components/text/AppText";
+import { joined, nameOf } from "../../../components/text/wording";
 import { useFormat } from "../../../hooks/useFormat";
-import { joined, nameOf } from "../wording";
 
 /** Who did what, to whom and when. */
 export function ActivityCard({ activity }: { activity: Activity }) {

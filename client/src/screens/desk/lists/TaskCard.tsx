@@ -1,11 +1,11 @@
 import type { DeskTask } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
+import { joined } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { deskApi } from "../../../services/desk";
 import { DeskCard } from "../DeskCard";
-import { joined } from "../wording";
 
 const TONES = {
   to_hold_shelf: "booked",

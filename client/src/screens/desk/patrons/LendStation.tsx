@@ -2,6 +2,7 @@ import type { BorrowRefusal } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { Section } from "../../../components/cards/Section";
 import { Message } from "../../../components/status/Message";
+import { joined } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppNavigation } from "../../../routes/navigation";
@@ -10,7 +11,6 @@ import { ScanField } from "../scanning/ScanField";
 import { ScanLog } from "../scanning/ScanLog";
 import { useScanQueue } from "../scanning/useScanQueue";
 import { useDeskFailureText } from "../useDeskFailureText";
-import { joined } from "../wording";
 
 interface Props {
   patronId: string;
@@ -34,7 +34,6 @@ export function LendStation({ patronId, refusal }: Props) {
         label={t("desk.lend.title")}
         hint={t("desk.lend.hint")}
         onScan={(barcode) => queue.add({ barcode })}
-        onEscape={navigation.goBack}
       />
       <ScanLog
         queue={queue}

@@ -1,8 +1,8 @@
 import type { User } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { ListCard } from "../../../components/cards/ListCard";
+import { joined, nameOf } from "../../../components/text/wording";
 import { Initials } from "../../account/Initials";
-import { joined, nameOf } from "../wording";
 import { standingChips } from "./standingChips";
 
 export function PatronCard({ user, onPress }: { user: User; onPress?: () => void }) {

@@ -1,8 +1,8 @@
 import { Screen } from "../../../components/frames/Screen";
 import { useParams } from "../../../routes/navigation";
 import { deskApi } from "../../../services/desk";
-import { Columns } from "../Columns";
 import { TopUp } from "../../printing/TopUp";
+import { Columns } from "../Columns";
 import { LendStation } from "./LendStation";
 import { PatronCard } from "./PatronCard";
 import { PatronLoans } from "./PatronLoans";

@@ -16,8 +16,8 @@ import { PatronCard } from "./PatronCard";
 
 export function PatronsScreen() {
   const { t } = useTranslation();
-  const { navigate, goBack } = useAppNavigation();
-  const field = useScannerFocus(goBack);
+  const { navigate } = useAppNavigation();
+  const field = useScannerFocus();
   const findPatron = usePatronLookup();
   const [typed, setTyped] = useState("");
   const [scanning, setScanning] = useState(false);

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { SwitchRow } from "../../../components/fields/SwitchRow";
 import { confirm } from "../../../components/overlays/confirm";
+import { nameOf } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { useOffline } from "../../../hooks/useOffline";
 import { deskApi } from "../../../services/desk";
-import { nameOf } from "../wording";
 
 export function StandingSwitches({ user }: { user: User }) {
   const { t } = useTranslation();

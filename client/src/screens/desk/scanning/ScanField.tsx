@@ -12,13 +12,12 @@ interface Props {
   label: string;
   hint?: string;
   onScan: (barcode: string) => void;
-  onEscape?: () => void;
 }
 
 /** Takes barcodes from a USB scanner, the keyboard or the camera, and is never busy. */
-export function ScanField({ label, hint, onScan, onEscape }: Props) {
+export function ScanField({ label, hint, onScan }: Props) {
   const { t } = useTranslation();
-  const field = useScannerFocus(onEscape);
+  const field = useScannerFocus();
   const [typed, setTyped] = useState("");
   const [camera, setCamera] = useState(false);
   // Left open, it would greet a return to this screen by checking in the copy that was just lent.

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, View } from "react-native";
 import { Icon, type IconName } from "../../../components/icons/Icon";
 import { TONES, type Tone } from "../../../components/status/tones";
 import { AppText } from "../../../components/text/AppText";
-import { joined } from "../wording";
+import { joined } from "../../../components/text/wording";
 
 export interface VerdictProps {
   tone: Tone;

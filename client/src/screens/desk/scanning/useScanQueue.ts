@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/overlays/toast";
+import { joined } from "../../../components/text/wording";
 import type { Outcome } from "../../../hooks/useAction";
 import { useLatest } from "../../../hooks/useLatest";
 import { useDeskFailureText } from "../useDeskFailureText";
-import { joined } from "../wording";
 import { usePatronLookup } from "./usePatronLookup";
 
 const KEPT_SCANS = 100;

@@ -1,27 +1,25 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import type { TextInput } from "react-native";
-import { hasHardwareKeys, listenToKeys } from "../../../device/hardwareKeys";
-import { useLatest } from "../../../hooks/useLatest";
+import { hasHardwareKeys, listenToStrayKeys } from "../../../device/hardwareKeys";
 
 /**
  * The ref of the field that takes a screen's scans. A USB scanner types and presses Enter, so if
  * the focus stayed on a button, a scan would be lost and would press that button as well.
  */
-export function useScannerFocus(onEscape?: () => void) {
+export function useScannerFocus() {
   const field = useRef<TextInput>(null);
-  const escape = useLatest(onEscape);
   useFocusEffect(
     useCallback(() => {
       const focus = () => field.current?.focus();
       // A screen that is being uncovered cannot take the focus until it is drawn.
       const frame = requestAnimationFrame(() => hasHardwareKeys() && focus());
-      const stop = listenToKeys({ onStrayCharacter: focus, onEscape: () => escape.current?.() });
+      const stop = listenToStrayKeys(focus);
       return () => {
         cancelAnimationFrame(frame);
         stop();
       };
-    }, [escape]),
+    }, []),
   );
   return field;
 }

@@ -1,27 +1,17 @@
 import type { MachineToken } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components/buttons/Button";
+import { ConfirmButton } from "../../../components/buttons/ConfirmButton";
 import { ListCard } from "../../../components/cards/ListCard";
-import { confirm } from "../../../components/overlays/confirm";
+import { joined } from "../../../components/text/wording";
 import { useAction } from "../../../hooks/useAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { deskApi } from "../../../services/desk";
-import { joined } from "../wording";
 
 export function MachineTokenCard({ machine }: { machine: MachineToken }) {
   const { t } = useTranslation();
   const format = useFormat();
   const revoke = useAction(deskApi.endpoints.revokeMachineToken);
   const { id, name, role, createdAt } = machine;
-
-  async function ask() {
-    const question = {
-      title: t("desk.tokens.revokeTitle"),
-      message: t("desk.tokens.revokeMessage", { name }),
-      confirmLabel: t("desk.tokens.revoke"),
-    };
-    if (await confirm(question)) await revoke.run({ params: { id } });
-  }
 
   return (
     <ListCard
@@ -31,11 +21,14 @@ export function MachineTokenCard({ machine }: { machine: MachineToken }) {
         t("desk.tokens.issued", { date: format.date(createdAt) }),
       )}
       footer={
-        <Button
-          variant="outlined"
+        <ConfirmButton
           label={t("desk.tokens.revoke")}
           action={revoke}
-          onPress={ask}
+          question={{
+            title: t("desk.tokens.revokeTitle"),
+            message: t("desk.tokens.revokeMessage", { name }),
+          }}
+          onConfirm={() => revoke.run({ params: { id } })}
           className="self-start"
         />
       }

@@ -1,21 +1,14 @@
 import type { SettingsChange } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components/buttons/Button";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Section } from "../../../components/cards/Section";
 import { FormNumber } from "../../../components/forms/FormNumber";
 import { FormSwitch } from "../../../components/forms/FormSwitch";
 import { FormText } from "../../../components/forms/FormText";
-import { Screen } from "../../../components/frames/Screen";
-import { showToast } from "../../../components/overlays/toast";
-import { ActionMessage } from "../../../components/status/ActionMessage";
 import { AppText } from "../../../components/text/AppText";
-import { useAction } from "../../../hooks/useAction";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { useAppNavigation } from "../../../routes/navigation";
-import { deskApi } from "../../../services/desk";
 import { Columns } from "../Columns";
 import { PositionFields } from "./PositionFields";
+import { SettingsFormScreen } from "./SettingsFormScreen";
 import { TimeZoneField } from "./TimeZoneField";
 import { useSettingsForm } from "./useSettingsForm";
 
@@ -30,23 +23,7 @@ const LOAN_RULES = [
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const form = useSettingsForm();
-  const { isDirty, dirtyFields } = form.formState;
-  const release = useLeaveGuard(isDirty);
-  const save = useAction(deskApi.endpoints.changeDeskSettings, {
-    inline: true,
-    onSuccess() {
-      release();
-      showToast(t("common.saved"));
-      navigation.goBack();
-    },
-  });
-  // Only what was edited, so that a colleague's change to another setting stands.
-  const submit = form.handleSubmit((settings) => {
-    const edited = Object.entries(settings).filter(([name]) => name in dirtyFields);
-    return save.run({ body: Object.fromEntries(edited) as SettingsChange });
-  });
   const bound = (name: keyof SettingsChange) => ({
     form,
     name,
@@ -54,20 +31,7 @@ export function SettingsScreen() {
   });
 
   return (
-    <Screen
-      width="wide"
-      footer={
-        <>
-          <ActionMessage action={save} />
-          <Button
-            label={t("common.save")}
-            action={save}
-            onPress={submit}
-            className="w-full max-w-md self-end"
-          />
-        </>
-      }
-    >
+    <SettingsFormScreen form={form} width="wide">
       <Columns
         main={
           <>
@@ -90,11 +54,11 @@ export function SettingsScreen() {
           <Section title={t("desk.settings.loans")}>
             <AppText tone="muted">{t("desk.settings.loansHelp")}</AppText>
             {LOAN_RULES.map((name) => (
-              <FormNumber key={name} {...bound(name)} onSubmitEditing={() => submit()} />
+              <FormNumber key={name} {...bound(name)} />
             ))}
           </Section>
         }
       />
-    </Screen>
+    </SettingsFormScreen>
   );
 }

@@ -1,13 +1,21 @@
+import { DEFAULT_SETTINGS } from "@library-patron/contract";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
+import { ButtonRow } from "../../../components/buttons/ButtonRow";
 import { FormText } from "../../../components/forms/FormText";
 import type { SettingsForm } from "./useSettingsForm";
+
+const UNSET = DEFAULT_SETTINGS.timeZone;
+/** The same zone by its full name, which tells the set-up checklist that it was chosen. */
+const CHOSEN_UTC = "Etc/UTC";
 
 export function TimeZoneField({ form }: { form: SettingsForm }) {
   const { t } = useTranslation();
   const typed = useWatch({ control: form.control, name: "timeZone" });
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const choose = (zone: string) =>
+    form.setValue("timeZone", zone, { shouldDirty: true, shouldValidate: true });
   return (
     <>
       <FormText
@@ -19,16 +27,23 @@ export function TimeZoneField({ form }: { form: SettingsForm }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {typed !== timeZone && (
-        <Button
-          variant="outlined"
-          icon="public"
-          label={t("desk.settings.useZone", { timeZone })}
-          onPress={() =>
-            form.setValue("timeZone", timeZone, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
+      <ButtonRow>
+        {timeZone !== typed && timeZone !== UNSET && (
+          <Button
+            variant="outlined"
+            icon="public"
+            label={t("desk.settings.useZone", { timeZone })}
+            onPress={() => choose(timeZone)}
+          />
+        )}
+        {typed === UNSET && (
+          <Button
+            variant="outlined"
+            label={t("desk.settings.keepUtc")}
+            onPress={() => choose(CHOSEN_UTC)}
+          />
+        )}
+      </ButtonRow>
     </>
   );
 }

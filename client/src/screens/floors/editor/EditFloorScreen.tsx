@@ -1,20 +1,12 @@
-import { Screen } from "../../../components/frames/Screen";
+import { RecordScreen } from "../../../components/forms/RecordScreen";
 import { useParams } from "../../../routes/navigation";
 import { floorsApi } from "../../../services/floors";
 import { FloorForm } from "./FloorForm";
-import { MissingRecord } from "./MissingRecord";
 
 export function EditFloorScreen() {
-  const id = useParams<"EditFloor">()?.id;
-  const query = floorsApi.useFloorsQuery();
   return (
-    <Screen query={query}>
-      {({ results }) => {
-        const floor = results.find((each) => each.id === id);
-        if (id && !floor) return <MissingRecord loading={query.isFetching} />;
-        const nextLevel = (results.at(-1)?.level ?? -1) + 1;
-        return <FloorForm key={id} floor={floor} nextLevel={nextLevel} />;
-      }}
-    </Screen>
+    <RecordScreen query={floorsApi.useFloorsQuery()} id={useParams<"EditFloor">()?.id}>
+      {(floor, all) => <FloorForm floor={floor} nextLevel={(all.at(-1)?.level ?? -1) + 1} />}
+    </RecordScreen>
   );
 }

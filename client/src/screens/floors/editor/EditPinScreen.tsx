@@ -1,7 +1,7 @@
+import { MissingRecord } from "../../../components/forms/MissingRecord";
 import { Screen } from "../../../components/frames/Screen";
 import { useParams } from "../../../routes/navigation";
 import { floorsApi } from "../../../services/floors";
-import { MissingRecord } from "./MissingRecord";
 import { PinForm } from "./PinForm";
 
 export function EditPinScreen() {

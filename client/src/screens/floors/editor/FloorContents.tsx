@@ -21,7 +21,9 @@ export function FloorContents({ floor }: { floor: Floor }) {
   const editPin = (id?: string) => navigation.navigate("EditPin", { floorId: floor.id, id });
 
   async function choosePlan() {
-    const file = await pickFile(PLAN_TYPES);
+    const file = await pickFile(PLAN_TYPES).catch(
+      () => void showToast(t("forms.pickFailed"), { tone: "bad" }),
+    );
     if (!file) return;
     if ((file.size ?? 0) <= PLAN_LIMITS.imageBytes) await upload.run({ id: floor.id, file });
     else showToast(t("refusals.plan_too_large"), { tone: "bad" });

@@ -1,30 +1,28 @@
 import { floorFields, type Floor } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components/buttons/Button";
 import { FormNumber } from "../../../components/forms/FormNumber";
 import { FormText } from "../../../components/forms/FormText";
-import { ActionMessage } from "../../../components/status/ActionMessage";
-import { useAction } from "../../../hooks/useAction";
+import { RecordEditor } from "../../../components/forms/RecordEditor";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { floorsApi } from "../../../services/floors";
-import { DeleteButton } from "./DeleteButton";
 import { FloorContents } from "./FloorContents";
-import { useEditorExits } from "./useEditorExits";
 
 export function FloorForm({ floor, nextLevel }: { floor?: Floor; nextLevel: number }) {
   const { t } = useTranslation();
   const { name = "", level = nextLevel, widthMetres = null } = floor ?? {};
   const form = useSchemaForm(floorFields, { name, level, widthMetres });
-  const exits = useEditorExits(form.formState.isDirty);
-  const create = useAction(floorsApi.endpoints.createFloor, exits.stayOnCreated);
-  const replace = useAction(floorsApi.endpoints.replaceFloor, exits.leaveOnSaved);
-  const remove = useAction(floorsApi.endpoints.removeFloor, exits.leaveOnDeleted);
-  const save = floor ? replace : create;
-  const submit = form.handleSubmit((body) =>
-    floor ? replace.run({ params: { id: floor.id }, body }) : create.run({ body }),
-  );
+  const { createFloor, replaceFloor, removeFloor } = floorsApi.endpoints;
   return (
-    <>
+    <RecordEditor
+      form={form}
+      saved={floor}
+      add={createFloor}
+      change={replaceFloor}
+      remove={removeFloor}
+      consequence={t("floors.deleteFloorHelp")}
+      stayWhenAdded
+      related={floor && <FloorContents floor={floor} />}
+    >
       <FormText form={form} name="name" label={t("floors.name")} />
       <FormNumber
         form={form}
@@ -40,20 +38,6 @@ export function FloorForm({ floor, nextLevel }: { floor?: Floor; nextLevel: numb
         hint={t("floors.widthMetresHint")}
         inputMode="decimal"
       />
-      <ActionMessage action={save} />
-      <Button label={t("common.save")} action={save} onPress={submit} />
-      {floor && (
-        <>
-          <FloorContents floor={floor} />
-          <DeleteButton
-            label={t("floors.deleteFloor")}
-            id={floor.id}
-            name={floor.name}
-            consequence={t("floors.deleteFloorHelp")}
-            action={remove}
-          />
-        </>
-      )}
-    </>
+    </RecordEditor>
   );
 }

@@ -7,20 +7,16 @@ import {
   type PinFields,
 } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components/buttons/Button";
 import { FormChoice } from "../../../components/forms/FormChoice";
 import { FormNumber } from "../../../components/forms/FormNumber";
 import { FormText } from "../../../components/forms/FormText";
-import { ActionMessage } from "../../../components/status/ActionMessage";
+import { RecordEditor } from "../../../components/forms/RecordEditor";
 import { AppText } from "../../../components/text/AppText";
-import { useAction } from "../../../hooks/useAction";
 import { useSchemaForm } from "../../../hooks/useSchemaForm";
 import { floorsApi } from "../../../services/floors";
 import { PlanView } from "../plan/PlanView";
 import type { Point } from "../plan/viewport";
-import { DeleteButton } from "./DeleteButton";
 import { ShelfRanges } from "./ShelfRanges";
-import { useEditorExits } from "./useEditorExits";
 
 const DRAFT_ID = "draft";
 
@@ -35,21 +31,12 @@ const blankOn = ({ width, height }: Floor): PinFields => ({
 export function PinForm({ floor, pin }: { floor: Floor; pin?: Pin }) {
   const { t } = useTranslation();
   const { x, y } = pinFields.shape;
-  const onThisPlan = pinFields.extend({ x: x.max(floor.width), y: y.max(floor.height) });
+  const onThisPlan = pinFields
+    .extend({ x: x.max(floor.width), y: y.max(floor.height) })
+    .transform((fields) => ({ ...fields, floorId: floor.id }));
   const form = useSchemaForm(onThisPlan, pin ?? blankOn(floor));
   const typed = form.watch();
-
-  const exits = useEditorExits(form.formState.isDirty);
-  const afterSave = typed.kind === "shelf" ? exits.stayOnCreated : exits.leaveOnSaved;
-  const create = useAction(floorsApi.endpoints.createPin, afterSave);
-  const replace = useAction(floorsApi.endpoints.replacePin, exits.leaveOnSaved);
-  const remove = useAction(floorsApi.endpoints.removePin, exits.leaveOnDeleted);
-  const save = pin ? replace : create;
-  const submit = form.handleSubmit((body) =>
-    pin
-      ? replace.run({ params: { id: pin.id }, body })
-      : create.run({ body: { ...body, floorId: floor.id } }),
-  );
+  const { createPin, replacePin, removePin } = floorsApi.endpoints;
 
   const isService = typed.kind === "service";
   const draft: Pin = {
@@ -68,7 +55,16 @@ export function PinForm({ floor, pin }: { floor: Floor; pin?: Pin }) {
   }
 
   return (
-    <>
+    <RecordEditor
+      form={form}
+      saved={pin && { id: pin.id, name: pin.label }}
+      add={createPin}
+      change={replacePin}
+      remove={removePin}
+      consequence={t("floors.deletePinHelp")}
+      stayWhenAdded={typed.kind === "shelf"}
+      related={pin?.kind === "shelf" && <ShelfRanges pinId={pin.id} />}
+    >
       <FormText form={form} name="label" label={t("floors.label")} />
       <FormChoice
         chips
@@ -93,18 +89,6 @@ export function PinForm({ floor, pin }: { floor: Floor; pin?: Pin }) {
       <PlanView floor={{ ...floor, pins }} chosenId={DRAFT_ID} onTap={place} />
       <FormNumber form={form} name="x" label={t("floors.x")} />
       <FormNumber form={form} name="y" label={t("floors.y")} />
-      <ActionMessage action={save} />
-      <Button label={t("common.save")} action={save} onPress={submit} />
-      {pin?.kind === "shelf" && <ShelfRanges pinId={pin.id} />}
-      {pin && (
-        <DeleteButton
-          label={t("floors.deletePin")}
-          id={pin.id}
-          name={pin.label}
-          consequence={t("floors.deletePinHelp")}
-          action={remove}
-        />
-      )}
-    </>
+    </RecordEditor>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../../components/status/EmptyState";
-import { Spinner } from "../../../components/status/Spinner";
+import { EmptyState } from "../status/EmptyState";
+import { Spinner } from "../status/Spinner";
 
 /** Stands in for a record that its list lacks: it is just being added, or has been deleted. */
 export function MissingRecord({ loading }: { loading: boolean }) {

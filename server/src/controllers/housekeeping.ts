@@ -15,6 +15,10 @@ export const forgetOldRecords = (library: Library): Promise<void> =>
       .execute();
     await db.deleteFrom("resetCodes").where("expiresAt", "<", now).execute();
     await db
+      .deleteFrom("roomCommands")
+      .where("sentAt", "<", now - 7 * DAY)
+      .execute();
+    await db
       .deleteFrom("notices")
       .where("createdAt", "<", now - 90 * DAY)
       .execute();

@@ -6,7 +6,7 @@ import {
   resourceCalls,
 } from "@library-patron/contract";
 import { expect, test } from "vitest";
-import { bookingJobs } from "../jobs/bookings";
+import { JOBS } from "../jobs/jobs";
 import { at, bookingLibrary } from "../testing/bookingLibrary";
 
 const { checkIn, extend, read, release } = bookingCalls;
@@ -76,7 +76,7 @@ test("the job writes down no-shows and nothing else", async () => {
   await book(ben, "10:30", "11:00");
   await book(ben, "11:00", "11:30");
   setTime("11:15");
-  for (const job of bookingJobs) await job.run(library);
+  for (const job of JOBS) await job.run(library);
   const rows = await db.selectFrom("bookings").select("outcome").orderBy("start").execute();
   expect(rows.map(({ outcome }) => outcome)).toEqual([null, "no_show", null]);
 });

@@ -1,4 +1,5 @@
 import { createRequire } from "node:module";
+import { postToDevice } from "../postToDevice";
 
 export type Attributes = Record<string, unknown>;
 
@@ -34,11 +35,8 @@ export function ippExchange(address: string): (request: IppRequest) => Promise<I
   const secure = url.protocol.endsWith("s:") ? "s" : "";
   const port = url.port || (url.protocol.startsWith("ipp") ? 631 : secure ? 443 : 80);
   const place = `${secure}://${url.hostname}:${port}${url.pathname}${url.search}`;
-  const login = url.username && decodeURIComponent(`${url.username}:${url.password}`);
-  const headers = {
-    "content-type": "application/ipp",
-    ...(login && { authorization: `Basic ${Buffer.from(login).toString("base64")}` }),
-  };
+  const { username, password } = url;
+  const target = Object.assign(new URL(`http${place}`), { username, password });
 
   return async ({ operation, attributes, job, data, timeoutMs }) => {
     const body = codec.serialize({
@@ -55,16 +53,8 @@ export function ippExchange(address: string): (request: IppRequest) => Promise<I
       data,
     });
     // The package's own client never returns from a reply that breaks off.
-    const response = await fetch(`http${place}`, {
-      method: "POST",
-      headers,
-      body,
-      redirect: "error",
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    const reply = Buffer.from(await response.arrayBuffer());
-    if (!response.ok)
-      throw new Error(`The printer answered ${operation} with HTTP ${response.status}`);
-    return codec.parse(reply);
+    const message = { type: "application/ipp", body, signal: AbortSignal.timeout(timeoutMs) };
+    const reply = await postToDevice("The printer", target, message);
+    return codec.parse(Buffer.from(await reply.arrayBuffer()));
   };
 }

@@ -12,7 +12,6 @@ export * from "./rules/printCost";
 export * from "./rules/searchWords";
 export * from "./topics/accounts";
 export * from "./topics/activity";
-export * from "./topics/attendance";
 export * from "./topics/bookings";
 export * from "./topics/checkIns";
 export * from "./topics/conditions";

@@ -19,6 +19,11 @@ export const instant = z.string().meta({ format: "date-time" });
 /** A time in a request: ISO 8601 with any offset. */
 export const instantInput = z.iso.datetime({ offset: true });
 
+export const periodInput = { start: instantInput, end: instantInput };
+
+/** Kept well inside the years that a date's text can name, so that days can be added to it. */
+export const calendarDate = z.iso.date().regex(/^2/, "Use a date from 2000 to 2999");
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 

@@ -11,7 +11,7 @@ const HEADINGS = [
   "top",
   "top_right",
 ] as const;
-export type Heading = (typeof HEADINGS)[number];
+export type Bearing = (typeof HEADINGS)[number];
 
 export interface Spot {
   floor: Floor;
@@ -20,9 +20,9 @@ export interface Spot {
 
 export type DirectionStep =
   | { kind: "start"; at: Spot }
-  | { kind: "walk"; from: Spot; to: Spot; heading: Heading; metres: number | null }
+  | { kind: "walk"; from: Spot; to: Spot; heading: Bearing; metres: number | null }
   | { kind: "climb"; by: "stairs" | "lift" | null; up: boolean; floor: Floor }
-  | { kind: "find"; at: Spot; side: Heading | "middle" }
+  | { kind: "find"; at: Spot; side: Bearing | "middle" }
   | { kind: "arrive"; at: Spot; near: Pin | null };
 
 /** Only for comparing routes on a plan without a scale. */
@@ -55,7 +55,7 @@ function metresBetween(a: Spot, b: Spot): number {
   return Math.hypot(a.pin.x * scaleA - b.pin.x * scaleB, a.pin.y * scaleA - b.pin.y * scaleB);
 }
 
-const headingOf = (right: number, down: number): Heading =>
+const headingOf = (right: number, down: number): Bearing =>
   HEADINGS.at(Math.round(Math.atan2(down, right) / (Math.PI / 4))) ?? "right";
 
 function walk(from: Spot, to: Spot): DirectionStep[] {

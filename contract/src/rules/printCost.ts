@@ -10,7 +10,7 @@ export interface PrintOrder {
 export type PrintRates = Pick<Settings, "printCentsMono" | "printCentsColour">;
 
 /** Each copy starts on a new sheet, so an odd last page is rounded up in every copy. */
-export const printSheets = ({ pages, copies, duplex }: PrintOrder): number =>
+const printSheets = ({ pages, copies, duplex }: PrintOrder): number =>
   (duplex ? Math.ceil(pages / 2) : pages) * copies;
 
 /** In cents. */

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { call } from "../call";
-import { byId, done, id, instant, listOf, text } from "../primitives";
-import { attendeeSchema, calendarDate, periodInput } from "./attendance";
+import { byId, calendarDate, done, id, instant, listOf, periodInput, text } from "../primitives";
+import { patronBrief } from "./accounts";
 
 export const bookingRefusals = {
   not_whole_slots: [409, "Bookings are whole 30-minute slots"],
@@ -94,7 +94,7 @@ const bookingSchema = z.object({
 });
 export type Booking = z.output<typeof bookingSchema>;
 
-const ownBookingSchema = bookingSchema.extend({
+export const ownBookingSchema = bookingSchema.extend({
   extendRefusal: refusalCode.nullable().describe("Why extending now would fail"),
 });
 export type OwnBooking = z.output<typeof ownBookingSchema>;
@@ -120,8 +120,6 @@ const availabilitySchema = z.object({
   resources: z.array(resourceSchema.extend({ taken: z.array(takenTime) })),
 });
 export type Availability = z.output<typeof availabilitySchema>;
-
-export const bookingsAtHome = { bookings: z.array(ownBookingSchema) };
 
 const onOwnBooking = { access: "signed_in", params: byId, answer: ownBookingSchema } as const;
 
@@ -223,6 +221,6 @@ export const resourceCalls = {
     summary: "Who is coming to a room or PC",
     access: "staff",
     params: byId,
-    answer: listOf(bookingSchema.extend({ attendee: attendeeSchema })),
+    answer: listOf(bookingSchema.extend({ attendee: patronBrief })),
   }),
 };

@@ -39,7 +39,7 @@ export const areaFields = z.object({
 });
 export type AreaFields = z.output<typeof areaFields>;
 
-const areaSchema = areaFields.extend({
+export const areaSchema = areaFields.extend({
   id: z.string(),
   floorName: z.string().nullable(),
   latest: readingSchema.nullable(),
@@ -51,8 +51,6 @@ const areaHistorySchema = areaSchema.extend({
   history: z.array(readingSchema).describe("Means of each ten minutes of the last 24 hours"),
 });
 export type AreaHistory = z.output<typeof areaHistorySchema>;
-
-export const conditionsAtHome = { favouriteAreas: z.array(areaSchema) };
 
 const onFavourite = {
   path: "/areas/:id/favourite",

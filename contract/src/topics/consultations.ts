@@ -1,7 +1,16 @@
 import * as z from "zod";
 import { call } from "../call";
-import { byId, instant, listOf, pageOf, pageQuery, text } from "../primitives";
-import { attendeeSchema, calendarDate, periodInput } from "./attendance";
+import {
+  byId,
+  calendarDate,
+  instant,
+  listOf,
+  pageOf,
+  pageQuery,
+  periodInput,
+  text,
+} from "../primitives";
+import { patronBrief } from "./accounts";
 
 export const consultationRefusals = {
   consultation_unavailable: [409, "That appointment is no longer available"],
@@ -11,7 +20,7 @@ export const consultationRefusals = {
 
 export const MAX_CONSULTATION_HOURS = 8;
 
-const consultSlotSchema = z.object({
+export const consultSlotSchema = z.object({
   id: z.string(),
   staffId: z.string(),
   staffName: z.string(),
@@ -25,7 +34,7 @@ const consultSlotSchema = z.object({
 });
 export type ConsultSlot = z.output<typeof consultSlotSchema>;
 
-const scheduledSlotSchema = consultSlotSchema.extend({ attendee: attendeeSchema.nullable() });
+const scheduledSlotSchema = consultSlotSchema.extend({ attendee: patronBrief.nullable() });
 export type ScheduledSlot = z.output<typeof scheduledSlotSchema>;
 
 export const newConsultSlot = z.object({ topic: text(1, 100), ...periodInput });
@@ -41,8 +50,6 @@ export type ConsultWeekQuery = z.output<typeof weekQuery>;
 
 const topicSchema = z.object({ topic: z.string(), nextStart: instant });
 export type ConsultTopic = z.output<typeof topicSchema>;
-
-export const consultationsAtHome = { consultations: z.array(consultSlotSchema) };
 
 export const consultationCalls = {
   topics: call({

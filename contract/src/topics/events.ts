@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { call } from "../call";
-import { byId, instant, pageOf, pageQuery, text } from "../primitives";
-import { attendeeSchema, periodInput } from "./attendance";
+import { byId, instant, pageOf, pageQuery, periodInput, text } from "../primitives";
+import { patronBrief } from "./accounts";
 
 export const eventRefusals = {
   event_over: [409, "This event has ended"],
@@ -18,7 +18,7 @@ const registrationSchema = z.object({
 });
 export type Registration = z.output<typeof registrationSchema>;
 
-const eventSchema = z.object({
+export const eventSchema = z.object({
   id: z.string(),
   title: z.string(),
   description: z.string(),
@@ -47,12 +47,7 @@ const newEvent = eventFields.extend({
 });
 export type NewEvent = z.output<typeof newEvent>;
 
-const guestSchema = registrationSchema.extend({ attendee: attendeeSchema });
-export type EventGuest = z.output<typeof guestSchema>;
-
-export const eventsAtHome = {
-  nextEvent: eventSchema.nullable().describe("The next one at which you have a seat"),
-};
+const guestSchema = registrationSchema.extend({ attendee: patronBrief });
 
 const onOwnRegistration = {
   path: "/events/:id/registration",

@@ -2,10 +2,10 @@ import * as z from "zod";
 import { call } from "../call";
 import { instant } from "../primitives";
 import { userSchema } from "./accounts";
-import { bookingsAtHome } from "./bookings";
-import { conditionsAtHome } from "./conditions";
-import { consultationsAtHome } from "./consultations";
-import { eventsAtHome } from "./events";
+import { ownBookingSchema } from "./bookings";
+import { areaSchema } from "./conditions";
+import { consultSlotSchema } from "./consultations";
+import { eventSchema } from "./events";
 import { loanSchema } from "./loans";
 import { reservationSchema } from "./reservations";
 import { settingsSchema } from "./settings";
@@ -17,10 +17,10 @@ const homeSchema = z.object({
   loans: z.array(loanSchema),
   reservations: z.array(reservationSchema),
   unreadNotices: z.number(),
-  ...bookingsAtHome,
-  ...consultationsAtHome,
-  ...eventsAtHome,
-  ...conditionsAtHome,
+  bookings: z.array(ownBookingSchema),
+  consultations: z.array(consultSlotSchema),
+  nextEvent: eventSchema.nullable().describe("The next one at which you have a seat"),
+  favouriteAreas: z.array(areaSchema),
 });
 export type Home = z.output<typeof homeSchema>;
 

@@ -57,6 +57,12 @@ export type PrintFields = z.output<typeof printFields>;
 const staffStatus = z.enum(["printing", "done", "failed"]);
 export type StaffPrintStatus = z.output<typeof staffStatus>;
 
+const topUpCents = z
+  .int()
+  .min(-MAX_TOP_UP_CENTS)
+  .max(MAX_TOP_UP_CENTS)
+  .refine((cents) => cents !== 0, "Must not be 0");
+
 export const printCalls = {
   count: call({
     method: "POST",
@@ -120,10 +126,10 @@ export const printCalls = {
   topUp: call({
     method: "POST",
     path: "/patrons/:id/top-ups",
-    summary: "Add to a patron's print balance",
+    summary: "Add to a patron's print balance, or correct it with a negative amount",
     access: "staff",
     params: byId,
-    body: z.object({ cents: z.number().int().min(1).max(MAX_TOP_UP_CENTS) }),
+    body: z.object({ cents: topUpCents }),
     answer: userSchema,
   }),
 };

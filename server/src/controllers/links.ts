@@ -8,12 +8,12 @@ import {
 } from "@library-patron/contract";
 import { newId } from "../models/ids";
 import type { LinkRow } from "../models/tables/links";
+import { alphabetically } from "../rules/alphabet";
 import { notFound, Refusal } from "../rules/refusal";
+import { countRows } from "./counting";
 import type { Scope } from "./library";
 
 type Fields = Omit<LinkRow, "id" | "kind">;
-
-const alphabet = new Intl.Collator("en", { numeric: true });
 
 /** A list of web addresses that staff keep. */
 function linkList<Input, View>(
@@ -24,16 +24,11 @@ function linkList<Input, View>(
   return {
     async list({ db }: Scope) {
       const rows = await db.selectFrom("links").selectAll().where("kind", "=", kind).execute();
-      return { results: rows.sort((a, b) => alphabet.compare(a.name, b.name)).map(view) };
+      return { results: rows.sort((a, b) => alphabetically(a.name, b.name)).map(view) };
     },
 
     async add({ db }: Scope, input: Input) {
-      const { count } = await db
-        .selectFrom("links")
-        .select((eb) => eb.fn.countAll<number>().as("count"))
-        .where("kind", "=", kind)
-        .executeTakeFirstOrThrow();
-      if (count >= MAX_LINKS)
+      if ((await countRows(db.selectFrom("links").where("kind", "=", kind))) >= MAX_LINKS)
         throw new Refusal("too_large", { limit: MAX_LINKS }, "The list is full");
       const row = { ...toFields(input), id: newId(), kind };
       await db.insertInto("links").values(row).execute();

@@ -11,7 +11,7 @@ import { newId } from "../models/ids";
 import { readPage } from "../models/paging";
 import type { MessageRow } from "../models/tables/messages";
 import { notFound, Refusal } from "../rules/refusal";
-import { PATRON_COLUMNS, patronOf } from "./desk/patronColumns";
+import { PATRON_COLUMNS, patronOf } from "./patronBriefs";
 import type { CallerScope, Scope } from "./library";
 import { notify } from "./notices";
 

@@ -16,9 +16,10 @@ import { newId } from "../models/ids";
 import { readPage } from "../models/paging";
 import type { RequestRow } from "../models/tables/requests";
 import { notFound, Refusal } from "../rules/refusal";
-import { PATRON_COLUMNS, patronOf } from "./desk/patronColumns";
+import { ensureRoomForOneMore } from "./counting";
 import type { CallerScope, Scope } from "./library";
 import { notify } from "./notices";
+import { PATRON_COLUMNS, patronOf } from "./patronBriefs";
 
 const OPEN = REQUEST_STATUSES.filter((status) => REQUEST_STEPS[status].length > 0);
 const ORDER = { by: "requests.createdAt", id: "requests.id" };
@@ -30,15 +31,8 @@ export async function submitRequest(scope: CallerScope, input: RequestInput): Pr
   if (input.neededBy && !isAfterToday(input.neededBy, now, settings.timeZone)) {
     throw Refusal.ofField("neededBy", "Must be a date after today");
   }
-  const open = await db
-    .selectFrom("requests")
-    .select("id")
-    .where("userId", "=", caller.id)
-    .where("status", "in", OPEN)
-    .execute();
-  if (open.length >= MAX_OPEN_REQUESTS) {
-    throw new Refusal("request_limit", { limit: MAX_OPEN_REQUESTS });
-  }
+  const own = db.selectFrom("requests").where("userId", "=", caller.id);
+  await ensureRoomForOneMore(own.where("status", "in", OPEN), MAX_OPEN_REQUESTS, "request_limit");
   const row: RequestRow = {
     ...input,
     id: newId(),

@@ -3,6 +3,7 @@ import {
   consultationCalls as calls,
   homeCalls,
   noticeCalls,
+  patronCalls,
 } from "@library-patron/contract";
 import { expect, test } from "vitest";
 import { at, bookingLibrary } from "../testing/bookingLibrary";
@@ -83,4 +84,15 @@ test("of 50 patrons racing for a slot, one wins", async () => {
     racers.map((racer) => racer.send(calls.book, { params, body: {} })),
   );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, ...Array(49).fill(409)]);
+});
+
+test("an adviser who is no longer staff has no slots left to book or to keep", async () => {
+  const { adviser, ana, open, staff } = await booked();
+  await adviser.call(calls.offer, slot("15:00", "15:30"));
+  await staff.call(patronCalls.changeStanding, { params: adviser.user, body: { role: "patron" } });
+  expect(await open()).toEqual([]);
+  expect((await ana.call(calls.list)).results).toEqual([]);
+  expect((await ana.call(noticeCalls.list)).results).toMatchObject([
+    { kind: "consultation_cancelled" },
+  ]);
 });

@@ -1,9 +1,9 @@
 import { activityCalls, deskCalls, patronCalls } from "@library-patron/contract";
 import { issueResetCode } from "../controllers/accounts/passwords";
-import { listStaffActivity } from "../controllers/activity";
 import { lendAtDesk } from "../controllers/circulation/lending";
 import { renewAtDesk } from "../controllers/circulation/renewing";
 import { readCopyFile } from "../controllers/desk/copyFile";
+import { listStaffActivity } from "../controllers/desk/history";
 import { extendPickup } from "../controllers/desk/holds";
 import { listDeskLoans, listHolds, readDeskCounts } from "../controllers/desk/lists";
 import { markFound, markMissing, writeOff } from "../controllers/desk/losses";

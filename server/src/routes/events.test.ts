@@ -75,6 +75,25 @@ test("cancelling an event tells the registered and the waiting", async () => {
   expect(await ana.refusal(calls.register, { params })).toBe("event_cancelled");
 });
 
+test.each([{ start: at("14:00") }, { end: at("17:00") }, { location: "Annex" }])(
+  "changing an event to %o tells the registered and the waiting",
+  async (body) => {
+    const { ana, ben, cem, params, staff } = await fullEvent();
+    await ben.call(calls.unregister, { params });
+    const { start } = await staff.call(calls.change, { params, body });
+    expect((await ana.call(noticeCalls.list)).results).toMatchObject([
+      { kind: "event_changed", subjectId: params.id, at: start },
+    ]);
+    expect([await noticesOf(ben), await noticesOf(cem)]).toEqual([[], ["event_changed"]]);
+  },
+);
+
+test("saving an event with its time and place as they were tells nobody", async () => {
+  const { ana, params, staff } = await fullEvent();
+  await staff.call(calls.change, { params, body: { ...TOUR, title: "Grand tour", location: "" } });
+  expect(await noticesOf(ana)).toEqual([]);
+});
+
 test("an event closes at its end", async () => {
   const { ana, params, setTime, staff } = await fullEvent();
   setTime("16:00");

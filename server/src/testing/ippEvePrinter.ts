@@ -1,21 +1,13 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
 import { delimiter, join } from "node:path";
 import { onTestFinished, vi } from "vitest";
 import { ippPrinter } from "../adapters/ippPrinter";
 import { emptyFolder } from "./command";
+import { freePort } from "./freePort";
 
 export const PATIENTLY = { timeout: 50_000, interval: 100 };
-
-async function freePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
 
 function keepRunning(program: string, args: string[], env: NodeJS.ProcessEnv = {}) {
   const PATH = [process.env.PATH, "/usr/sbin"].join(delimiter);

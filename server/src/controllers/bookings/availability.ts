@@ -6,7 +6,7 @@ import {
   type AvailabilityQuery,
 } from "@library-patron/contract";
 import { allowanceLeft } from "../../rules/bookings";
-import { withAttendees } from "../attendees";
+import { withAttendees } from "../patronBriefs";
 import type { CallerScope, Scope } from "../library";
 import { liveBookingsOf, ownBookingsAround } from "./records";
 import { listResources, readResource } from "./resources";

@@ -6,7 +6,7 @@ import { inTransaction, type Caller, type CallerScope, type Library } from "../l
 import { performAction } from "../perform";
 import { liveBookingsOf, loadOwnBooking } from "./records";
 
-export const ROOM_TIMEOUT_MS = 10_000;
+const ROOM_TIMEOUT_MS = 10_000;
 
 async function openCommand(scope: CallerScope, bookingId: string, { device, value }: RoomOrder) {
   const { db, now } = scope;

@@ -8,22 +8,21 @@ import {
 } from "@library-patron/contract";
 import { flag } from "../../models/flags";
 import { newId } from "../../models/ids";
-import { notFound, Refusal } from "../../rules/refusal";
+import { alphabetically } from "../../rules/alphabet";
+import { notFound } from "../../rules/refusal";
+import { ensureRoomForOneMore } from "../counting";
 import { placeOf } from "../floors/places";
 import type { Scope } from "../library";
 import { notify } from "../notices";
 import { liveBookingsOf } from "./records";
 import { resourceView } from "./views";
 
-/** "PC 2" comes before "PC 10". */
-const names = new Intl.Collator("en", { numeric: true });
-
 const inUse = ({ db }: Scope) => db.selectFrom("resources").where("removedAt", "is", null);
 
 export async function listResources(scope: Scope, kind?: ResourceKind): Promise<Resource[]> {
   const all = inUse(scope).selectAll();
   const rows = await (kind ? all.where("kind", "=", kind) : all).execute();
-  return rows.map(resourceView).sort((a, b) => names.compare(a.name, b.name));
+  return rows.map(resourceView).sort((a, b) => alphabetically(a.name, b.name));
 }
 
 export const readResource = async (scope: Scope, id: string): Promise<Resource> =>
@@ -32,10 +31,7 @@ export const readResource = async (scope: Scope, id: string): Promise<Resource> 
   );
 
 export async function addResource(scope: Scope, wanted: NewResource): Promise<Resource> {
-  const { count } = await inUse(scope)
-    .select(({ fn }) => fn.countAll<number>().as("count"))
-    .executeTakeFirstOrThrow();
-  if (count >= MAX_RESOURCES) throw new Refusal("too_many_resources", { limit: MAX_RESOURCES });
+  await ensureRoomForOneMore(inUse(scope), MAX_RESOURCES, "too_many_resources");
   const place = await placeOf(scope, wanted);
   const row = { ...wanted, ...place, id: newId(), smart: flag(wanted.smart), removedAt: null };
   await scope.db.insertInto("resources").values(row).execute();

@@ -3,22 +3,17 @@ import {
   type CatalogueItem,
   type Copy,
   type ItemSummary,
-  type Offer,
   type TitledCopy,
 } from "@library-patron/contract";
 import type { CopyRow, ItemRow } from "../../models/tables/catalogue";
-import { limitRefusal, selfCheckoutRefusal } from "../../rules/borrowing";
+import { alphabetically } from "../../rules/alphabet";
 import { notFound } from "../../rules/refusal";
-import { isLendable, reserveRefusal, sameTitle } from "../../rules/reserving";
-import { loadUser } from "../accounts/profile";
+import { isLendable } from "../../rules/reserving";
 import { copyLocator } from "../floors/locateCopies";
 import type { CallerScope, Scope } from "../library";
 import { findCopy } from "./copies";
-import { loadOpenLoans, openLoanOf } from "./loans";
-import { isWaiting } from "./reservations";
-
-/** Puts "v. 2" before "v. 10". */
-const naturally = new Intl.Collator("en", { numeric: true }).compare;
+import { openLoanOf } from "./loans";
+import { offersOn } from "./offers";
 
 export const loadItem = ({ db }: Scope, id: string): Promise<ItemRow> =>
   db.selectFrom("items").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
@@ -76,7 +71,7 @@ export async function readItem(scope: CallerScope, id: string): Promise<Catalogu
     .select("dueAt")
     .where("copies.itemId", "=", id)
     .execute();
-  copies.sort((a, b) => naturally(a.volume, b.volume) || naturally(a.barcode, b.barcode));
+  copies.sort((a, b) => alphabetically(a.volume, b.volume) || alphabetically(a.barcode, b.barcode));
   const view = await copyViewer(scope);
   return {
     ...itemSummary(item, {
@@ -86,46 +81,4 @@ export async function readItem(scope: CallerScope, id: string): Promise<Catalogu
     copies: copies.map((copy) => view(copy, copy.dueAt)),
     offers: await offersOn(scope, id, copies),
   };
-}
-
-/** What the caller may do with each volume, by the same rules that the actions enforce. */
-async function offersOn(
-  scope: CallerScope,
-  itemId: string,
-  allCopies: CopyRow[],
-): Promise<Offer[]> {
-  const { db, now, settings, caller } = scope;
-  const patron = await loadUser(scope, caller.id);
-  const openLoans = await loadOpenLoans(scope, caller.id);
-  const live = await db
-    .selectFrom("reservations")
-    .selectAll()
-    .where("itemId", "=", itemId)
-    .where("closedAt", "is", null)
-    .execute();
-  const barred =
-    selfCheckoutRefusal(patron, settings) ?? limitRefusal({ patron, openLoans, settings, now });
-
-  const volumes = new Map<string, CopyRow[]>();
-  for (const copy of allCopies)
-    volumes.set(copy.volume, [...(volumes.get(copy.volume) ?? []), copy]);
-
-  return [...volumes].map(([volume, copies]) => {
-    const queue = live.filter((reservation) => reservation.volume === volume);
-    const reservation = queue.find(({ userId }) => userId === caller.id);
-    const loan = openLoans.find((open) => sameTitle(open, { itemId, volume }));
-    const availableCount = copies.filter(isLendable).length;
-    const absent = copies.some((copy) => copy.loanable) ? "copy_on_loan" : "not_for_loan";
-    return {
-      volume: volume || null,
-      availableCount,
-      queueLength: queue.filter(isWaiting).length,
-      borrowRefusal:
-        availableCount > 0 || reservation?.status === "ready" ? (barred ?? null) : absent,
-      reserveRefusal:
-        reserveRefusal({ copies, hasLoan: !!loan, hasReservation: !!reservation }) ?? null,
-      loanId: loan?.id ?? null,
-      reservationId: reservation?.id ?? null,
-    };
-  });
 }

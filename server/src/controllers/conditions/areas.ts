@@ -7,13 +7,12 @@ import {
   type AreaHistory,
 } from "@library-patron/contract";
 import { newId } from "../../models/ids";
+import { alphabetically } from "../../rules/alphabet";
 import { notFound } from "../../rules/refusal";
-import { ensureRoomForOneMore } from "../floors/limits";
+import { ensureRoomForOneMore } from "../counting";
 import { placeOf } from "../floors/places";
 import type { Scope } from "../library";
 import { historyOf, latestReadings, readingView } from "./readings";
-
-const byName = new Intl.Collator("en", { numeric: true });
 
 /** Every area, or those of `ids` that still exist. */
 export async function listAreas(scope: Scope, ids?: string[]): Promise<Area[]> {
@@ -26,7 +25,7 @@ export async function listAreas(scope: Scope, ids?: string[]): Promise<Area[]> {
   const areas = await (ids ? all.where("areas.id", "in", ids) : all).execute();
   const latest = await latestReadings(scope, ids);
   return areas
-    .sort((a, b) => byName.compare(a.name, b.name))
+    .sort((a, b) => alphabetically(a.name, b.name))
     .map((area) => {
       const reading = latest.get(area.id);
       const stale = isStale(reading?.at, scope.now);
@@ -45,7 +44,11 @@ export async function readAreaHistory(scope: Scope, id: string): Promise<AreaHis
 }
 
 export async function createArea(scope: Scope, fields: AreaFields): Promise<Area> {
-  await ensureRoomForOneMore(scope.db.selectFrom("areas"), CONDITION_LIMITS.areas);
+  await ensureRoomForOneMore(
+    scope.db.selectFrom("areas"),
+    CONDITION_LIMITS.areas,
+    "building_limit",
+  );
   const row = { id: newId(), name: fields.name, ...(await placeOf(scope, fields)) };
   await scope.db.insertInto("areas").values(row).execute();
   return readArea(scope, row.id);

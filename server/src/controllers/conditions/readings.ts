@@ -13,7 +13,7 @@ import type { ReadingRow } from "../../models/tables/conditions";
 import { Refusal } from "../../rules/refusal";
 import { inTransaction, readScope, type Library, type Scope } from "../library";
 
-export const READING_LIFETIME = 7 * DAY;
+const READING_LIFETIME = 7 * DAY;
 /** A gateway's clock may be this far ahead of ours. */
 const CLOCK_DRIFT = MINUTE / 2;
 

@@ -11,7 +11,7 @@ import { newId } from "../../models/ids";
 import { readPage } from "../../models/paging";
 import { ensureForwards } from "../../rules/periods";
 import { Refusal } from "../../rules/refusal";
-import { attendeesById } from "../attendees";
+import { patronFinder } from "../patronBriefs";
 import type { CallerScope, Scope } from "../library";
 import { notify } from "../notices";
 import { isEngaged, loadSlot, saveSlot, slotView, standingSlots } from "./slots";
@@ -28,14 +28,11 @@ export async function readSchedule(scope: Scope, query: PageQuery): Promise<Page
     query,
     slotView,
   );
-  const people = await attendeesById(
+  const find = await patronFinder(
     scope,
-    page.results.flatMap(({ bookedBy }) => bookedBy ?? []),
+    page.results.map(({ bookedBy }) => bookedBy),
   );
-  const results = page.results.map((slot) => ({
-    ...slot,
-    attendee: people.get(slot.bookedBy ?? "") ?? null,
-  }));
+  const results = page.results.map((slot) => ({ ...slot, attendee: find(slot.bookedBy) }));
   return { ...page, results };
 }
 

@@ -10,10 +10,11 @@ import {
   type Span,
 } from "@library-patron/contract";
 import type { ConsultSlotRow } from "../../models/tables/consultations";
+import { alphabetically } from "../../rules/alphabet";
 import { notFound } from "../../rules/refusal";
 import type { CallerScope, Scope } from "../library";
 
-export const slotQuery = ({ db }: Scope) =>
+const slotQuery = ({ db }: Scope) =>
   db
     .selectFrom("consultSlots")
     .innerJoin("users", "users.id", "consultSlots.staffId")
@@ -69,7 +70,7 @@ export async function listTopics({ db, now }: Scope): Promise<ConsultTopic[]> {
     .execute();
   return rows
     .map(({ topic, nextStart }) => ({ topic, nextStart: toIso(nextStart) }))
-    .sort((a, b) => a.topic.localeCompare(b.topic));
+    .sort((a, b) => alphabetically(a.topic, b.topic));
 }
 
 export async function listWeek(scope: CallerScope, { topic, from }: ConsultWeekQuery) {

@@ -1,7 +1,7 @@
 import type { CopyFile } from "@library-patron/contract";
-import { copyHistory } from "../activity";
 import { readCopy } from "../circulation/items";
 import type { Scope } from "../library";
+import { copyHistory } from "./history";
 import { deskLoanViewer, holdsWithPatrons, holdView, openLoansWithPatrons } from "./lists";
 
 export async function readCopyFile(scope: Scope, scanned: string): Promise<CopyFile> {

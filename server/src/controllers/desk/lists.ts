@@ -18,7 +18,7 @@ import {
   type TitledReservation,
 } from "../circulation/reservations";
 import type { Scope } from "../library";
-import { PATRON_COLUMNS, patronOf, type PatronColumns } from "./patronColumns";
+import { PATRON_COLUMNS, patronOf, type PatronColumns } from "../patronBriefs";
 
 export const openLoansWithPatrons = (db: Db) =>
   loanQuery(db)

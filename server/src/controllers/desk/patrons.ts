@@ -6,6 +6,7 @@ import {
 } from "@library-patron/contract";
 import { sql } from "kysely";
 import type { UserRow } from "../../models/tables/accounts";
+import { alphabetically } from "../../rules/alphabet";
 import { scanKeys } from "../../rules/barcodes";
 import { limitRefusal } from "../../rules/borrowing";
 import { loadUser, userView } from "../accounts/profile";
@@ -77,7 +78,7 @@ async function byName({ db }: Scope, typed: string): Promise<UserRow[]> {
 }
 
 const sorted = (rows: UserRow[]) =>
-  rows.map(userView).sort((a, b) => (a.name || a.email).localeCompare(b.name || b.email));
+  rows.map(userView).sort((a, b) => alphabetically(a.name || a.email, b.name || b.email));
 
 export async function readPatronFile(scope: Scope, id: string): Promise<PatronFile> {
   const patron = await loadUser(scope, id);

@@ -5,6 +5,7 @@ import { barcodeKey } from "../../rules/barcodes";
 import { Refusal } from "../../rules/refusal";
 import { loadUser, readUser, updateUser } from "../accounts/profile";
 import { record } from "../activity";
+import { withdrawOffers } from "../consultations/leave";
 import type { Scope } from "../library";
 
 export async function ensureOtherStaff({ db }: Scope, leavingId: string): Promise<void> {
@@ -53,6 +54,7 @@ export async function changeStanding(
   if (role && role !== patron.role) {
     if (role === "patron") {
       await ensureOtherStaff(scope, patronId);
+      await withdrawOffers(scope, patronId);
       // Answers kept for a staff member name other patrons, and deletion looks only among staff.
       await scope.db.deleteFrom("storedAnswers").where("callerId", "=", patronId).execute();
     }

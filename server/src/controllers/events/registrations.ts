@@ -3,9 +3,10 @@ import { newId } from "../../models/ids";
 import { readPage } from "../../models/paging";
 import type { EventRow, RegistrationRow } from "../../models/tables/events";
 import { notFound } from "../../rules/refusal";
-import { withAttendees } from "../attendees";
+import { countRows } from "../counting";
 import type { CallerScope, Scope } from "../library";
 import { notify, withdrawNotice } from "../notices";
+import { withAttendees } from "../patronBriefs";
 import { loadComingEvent, loadEvent } from "./events";
 
 const registrationView = ({
@@ -31,13 +32,8 @@ export const guestsAt = (scope: Scope, eventId: string) =>
 const ownAt = (scope: CallerScope, eventId: string) =>
   registrationsAt(scope, eventId).selectAll().where("userId", "=", scope.caller.id);
 
-export async function seatsLeft(scope: Scope, { id, capacity }: EventRow): Promise<number> {
-  const { taken } = await registrationsAt(scope, id)
-    .select(({ fn }) => fn.countAll<number>().as("taken"))
-    .where("status", "=", "registered")
-    .executeTakeFirstOrThrow();
-  return capacity - taken;
-}
+export const seatsLeft = async (scope: Scope, { id, capacity }: EventRow): Promise<number> =>
+  capacity - (await countRows(registrationsAt(scope, id).where("status", "=", "registered")));
 
 const setStatus = ({ db }: Scope, id: string, status: Registration["status"]) =>
   db.updateTable("registrations").set({ status }).where("id", "=", id).execute();

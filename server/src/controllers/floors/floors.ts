@@ -11,7 +11,7 @@ import { newId } from "../../models/ids";
 import type { FloorRow } from "../../models/tables/floors";
 import { notFound, Refusal } from "../../rules/refusal";
 import type { Scope } from "../library";
-import { ensureRoomForOneMore } from "./limits";
+import { ensureRoomForOneMore } from "../counting";
 
 /** Pins can be placed on this blank sheet until a plan is uploaded. */
 const BLANK_PLAN = { width: 1500, height: 1000, planHash: null };
@@ -46,7 +46,7 @@ async function ensureLevelFree({ db }: Scope, level: number, ownId?: string) {
 }
 
 export async function createFloor(scope: Scope, fields: FloorFields): Promise<Floor> {
-  await ensureRoomForOneMore(scope.db.selectFrom("floors"), PLAN_LIMITS.floors);
+  await ensureRoomForOneMore(scope.db.selectFrom("floors"), PLAN_LIMITS.floors, "building_limit");
   await ensureLevelFree(scope, fields.level);
   const row = { id: newId(), ...fields, ...BLANK_PLAN };
   await scope.db.insertInto("floors").values(row).execute();

@@ -3,7 +3,7 @@ import { newId } from "../../models/ids";
 import { notFound, Refusal } from "../../rules/refusal";
 import type { Scope } from "../library";
 import { loadFloor } from "./floors";
-import { ensureRoomForOneMore } from "./limits";
+import { ensureRoomForOneMore } from "../counting";
 
 export const loadPin = ({ db }: Scope, id: string): Promise<Pin> =>
   db.selectFrom("pins").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
@@ -18,7 +18,7 @@ async function checked(scope: Scope, pin: Pin): Promise<Pin> {
 export async function createPin(scope: Scope, fields: Omit<Pin, "id">): Promise<Pin> {
   const pin = await checked(scope, { ...fields, id: newId() });
   const onFloor = scope.db.selectFrom("pins").where("floorId", "=", pin.floorId);
-  await ensureRoomForOneMore(onFloor, PLAN_LIMITS.pinsAFloor);
+  await ensureRoomForOneMore(onFloor, PLAN_LIMITS.pinsAFloor, "building_limit");
   await scope.db.insertInto("pins").values(pin).execute();
   return pin;
 }

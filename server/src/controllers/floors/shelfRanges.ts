@@ -8,7 +8,7 @@ import { newId } from "../../models/ids";
 import { notFound, Refusal } from "../../rules/refusal";
 import { isReversed } from "../../rules/shelfRanges";
 import type { Scope } from "../library";
-import { ensureRoomForOneMore } from "./limits";
+import { ensureRoomForOneMore } from "../counting";
 import { loadPin } from "./pins";
 
 export async function listShelfRanges(scope: Scope, pinId: string): Promise<ShelfRange[]> {
@@ -28,7 +28,11 @@ export async function createShelfRange(
 ): Promise<ShelfRange> {
   if ((await loadPin(scope, pinId)).kind !== "shelf") throw new Refusal("not_a_shelf");
   if (isReversed(fields)) throw new Refusal("marks_reversed");
-  await ensureRoomForOneMore(scope.db.selectFrom("shelfRanges"), PLAN_LIMITS.shelfRanges);
+  await ensureRoomForOneMore(
+    scope.db.selectFrom("shelfRanges"),
+    PLAN_LIMITS.shelfRanges,
+    "building_limit",
+  );
   const range = { id: newId(), pinId, ...fields };
   await scope.db.insertInto("shelfRanges").values(range).execute();
   return range;

@@ -2,7 +2,7 @@ import { toIso, type PageQuery, type PrintJob } from "@library-patron/contract";
 import { readPage } from "../../models/paging";
 import type { PrintJobRow } from "../../models/tables/printing";
 import { notFound } from "../../rules/refusal";
-import { PATRON_COLUMNS, patronOf } from "../desk/patronColumns";
+import { PATRON_COLUMNS, patronOf } from "../patronBriefs";
 import type { CallerScope, Scope } from "../library";
 import { changeBalance } from "./balance";
 

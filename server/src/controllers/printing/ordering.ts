@@ -9,6 +9,7 @@ import { flag } from "../../models/flags";
 import { newId } from "../../models/ids";
 import type { PrintJobRow } from "../../models/tables/printing";
 import { notFound, Refusal } from "../../rules/refusal";
+import { ensureRoomForOneMore } from "../counting";
 import type { CallerScope, Scope } from "../library";
 import { changeBalance } from "./balance";
 import type { Document } from "./documents";
@@ -28,10 +29,8 @@ export async function queueJob(
   const costCents = printCost({ pages, copies, colour, duplex }, settings);
   if (expectedCents !== undefined && expectedCents !== costCents)
     throw new Refusal("price_changed");
-  const open = await openJobs(scope).where("userId", "=", caller.id).execute();
-  if (open.length >= MAX_OPEN_PRINT_JOBS) {
-    throw new Refusal("print_job_limit", { limit: MAX_OPEN_PRINT_JOBS });
-  }
+  const open = openJobs(scope).clearSelect().where("userId", "=", caller.id);
+  await ensureRoomForOneMore(open, MAX_OPEN_PRINT_JOBS, "print_job_limit");
   await changeBalance(scope, caller.id, -costCents);
 
   const job: PrintJobRow = {

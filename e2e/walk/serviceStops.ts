@@ -3,67 +3,92 @@ import {
   bookingCalls,
   eventCalls,
   floorCalls,
-  patronCalls,
+  resourceCalls,
+  SLOT,
+  toIso,
 } from "@library-patron/contract";
-import { first, type Stop, type Stops } from "./stops";
+import { pdfOf } from "../../server/src/testing/documents";
+import { button, tab, type Person } from "../support";
+import { first, type Stops } from "./stops";
 
-const staff = (path: Stop["path"]): Stop[] => [{ as: "staff", path }];
+async function roomInUse(me: Person) {
+  const { results } = await me.call(resourceCalls.list);
+  const start = Math.floor(Date.now() / SLOT) * SLOT;
+  const resourceId = first(results.filter(({ smart }) => smart)).id;
+  const body = { resourceId, start: toIso(start), end: toIso(start + 2 * SLOT) };
+  const { id } = await me.call(bookingCalls.book, { body });
+  await me.call(bookingCalls.checkIn, { params: { id } });
+  return `/bookings/${id}`;
+}
 
-/** The library's other services, and everything on the Staff tab. */
+/** What patrons use besides the catalogue and their loans. */
 export const SERVICE_STOPS: Stops = {
-  Rooms: "/rooms",
+  Rooms: [
+    { path: "/rooms" },
+    {
+      name: "book",
+      path: "/rooms",
+      async act(page, { bookings }) {
+        await page.getByRole("tab").last().click();
+        await button(page, `00:00, ${bookings.free}`).first().click();
+      },
+    },
+  ],
   Pcs: "/pcs",
-  Booking: async (me) => `/bookings/${first(await me.call(bookingCalls.list)).id}`,
+  Booking: [
+    { path: async (me) => `/bookings/${first(await me.call(bookingCalls.list)).id}` },
+    { name: "controls", as: "staff", path: roomInUse },
+  ],
   Conditions: "/conditions",
   Area: async (me) => `/conditions/${first(await me.call(areaCalls.list)).id}`,
   Consultations: "/consultations",
-  ConsultWeek: "/consultations/Research data",
+  ConsultWeek: [
+    { path: "/consultations/Research data" },
+    {
+      name: "book",
+      path: "/consultations/Research data",
+      act: (page, { bookings }) => button(page, `, ${bookings.free}`).first().click(),
+    },
+  ],
   Events: "/events",
   Event: async (me) => `/events/${first(await me.call(eventCalls.list)).id}`,
-  FloorPlan: "/floor-plans",
+  FloorPlan: [
+    { path: "/floor-plans" },
+    {
+      name: "directions",
+      async path(me) {
+        const pins = (await me.call(floorCalls.list)).results.flatMap((floor) => floor.pins);
+        const upstairs = first(pins.filter(({ label }) => label === "Study room 3"));
+        return `/floor-plans?pinId=${upstairs.id}`;
+      },
+    },
+  ],
   EResources: "/e-resources",
   Support: "/support",
   Browser: "/browser",
-  Contact: "/contact",
-  Print: "/print",
-  Requests: "/requests",
-
-  Staff: staff("/staff"),
-  Patrons: staff("/desk/patrons"),
-  Patron: staff(async (me) => {
-    const { id } = first(await me.call(patronCalls.find, { query: { q: "Alex" } }));
-    return `/desk/patrons/${id}`;
-  }),
-  Copy: staff("/desk/copy"),
-  PendingReturns: staff("/desk/returns"),
-  OverdueLoans: staff("/desk/overdue"),
-  HoldShelf: staff("/desk/holds"),
-  HoldTasks: staff("/desk/hold-tasks"),
-  ReshelveTasks: staff("/desk/reshelve"),
-  DropPointTasks: staff("/desk/drop-points"),
-  DeskActivity: staff("/desk/activity"),
-  DeskSettings: staff("/desk/settings"),
-  MachineTokens: staff("/desk/tokens"),
-  CatalogueImport: staff("/desk/import"),
-  ManageResources: staff("/staff/resources"),
-  EditResource: staff("/staff/resource"),
-  ManageAreas: staff("/staff/areas"),
-  EditArea: staff("/staff/area"),
-  ManageSlots: staff("/staff/slots"),
-  OfferSlot: staff("/staff/slot"),
-  ManageEvents: staff("/staff/events"),
-  EditEvent: staff("/staff/event"),
-  EventGuests: staff(async (me) => `/staff/guests/${first(await me.call(eventCalls.list)).id}`),
-  ManageFloors: staff("/staff/floors"),
-  EditFloor: staff("/staff/floor"),
-  EditPin: staff(async (me) => `/staff/floors/${first(await me.call(floorCalls.list)).id}/pin`),
-  ManageEResources: staff("/staff/e-resources"),
-  EditEResource: staff("/staff/e-resource"),
-  ManageGuides: staff("/staff/guides"),
-  EditGuide: staff("/staff/guide"),
-  Inbox: staff("/staff/messages"),
-  ContactSettings: staff("/staff/contact"),
-  PrintQueue: staff("/staff/print-queue"),
-  PrintRates: staff("/staff/print-rates"),
-  RequestQueue: staff("/staff/requests"),
+  Contact: [{ path: "/contact" }, { name: "empty", as: "staff", path: "/contact" }],
+  Print: [
+    { path: "/print" },
+    {
+      name: "options",
+      as: "staff",
+      path: "/print",
+      async act(page, { printing }) {
+        const choosing = page.waitForEvent("filechooser");
+        await button(page, printing.choose).click();
+        const file = { name: "Thesis_chapter_3_final.pdf", mimeType: "application/pdf" };
+        await (await choosing).setFiles({ ...file, buffer: await pdfOf(12) });
+        await button(page, printing.send).waitFor();
+      },
+    },
+  ],
+  Requests: [
+    { path: "/requests" },
+    {
+      name: "purchase",
+      as: "staff",
+      path: "/requests",
+      act: (page, { requests }) => tab(page, requests.form.purchase).click(),
+    },
+  ],
 };

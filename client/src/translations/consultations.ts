@@ -31,11 +31,11 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: "Beratung",
-  yours: "Ihre Beratungstermine",
+  title: "Einzelberatung",
+  yours: "Ihre Termine",
   pickTopic: "Thema wählen",
   pickSlot: "Termin wählen",
-  next: "Nächster Termin: {{time}}",
+  next: "Ab {{time}}",
   none: "Keine Beratungstermine",
   noneText: "Schauen Sie später wieder vorbei oder schreiben Sie uns unter Kontakt.",
   noneThisWeek: "In diesen sieben Tagen ist nichts frei.",

@@ -1,7 +1,7 @@
 export const en = {
   floor: "Floor",
   pin: "Pin",
-  search: "Find a room, shelf or service",
+  search: "Room, shelf or service",
   noMatches: "No place matches",
   noMatchesHelp: "Try another word, or clear the search to browse each floor.",
   empty: "No floor plans yet",
@@ -92,7 +92,7 @@ export const en = {
 export const de: typeof en = {
   floor: "Etage",
   pin: "Markierung",
-  search: "Raum, Regal oder Service finden",
+  search: "Raum, Regal oder Service",
   noMatches: "Kein Ort gefunden",
   noMatchesHelp: "Versuchen Sie ein anderes Wort oder leeren Sie die Suche.",
   empty: "Noch keine Lagepläne",
@@ -142,7 +142,7 @@ export const de: typeof en = {
   level: "Ebene",
   levelHint: "0 für das Erdgeschoss, -1 für ein Untergeschoss",
   widthMetres: "Breite des Plans in Metern (optional)",
-  widthMetresHint: "Damit nennen Wegbeschreibungen Entfernungen",
+  widthMetresHint: "Nötig für Entfernungen in Wegbeschreibungen",
   plan: "Plan",
   uploadPlan: "Plan hochladen",
   replacePlan: "Plan ersetzen",

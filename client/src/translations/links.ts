@@ -1,6 +1,7 @@
 export const en = {
   eResources: "E-resources",
   search: "Search databases and e-journals",
+  searchHint: "Name or subject",
   noneYet: "No e-resources yet",
   noneYetText: "The library has not listed any databases or e-journals.",
   noMatch: "No e-resource matches",
@@ -38,6 +39,7 @@ export const en = {
 export const de: typeof en = {
   eResources: "E-Ressourcen",
   search: "Datenbanken und E-Journals suchen",
+  searchHint: "Name oder Fachgebiet",
   noneYet: "Noch keine E-Ressourcen",
   noneYetText: "Die Bibliothek hat keine Datenbanken oder E-Journals eingetragen.",
   noMatch: "Keine passende E-Ressource",

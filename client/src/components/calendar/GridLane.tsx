@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native";
 import { AppText } from "../text/AppText";
-import { ROW_HEIGHT, type GridColumn } from "./gridModel";
+import { MAX_GRID_SCALE, ROW_HEIGHT, type GridColumn } from "./gridModel";
 
 const LOOKS = {
   free: "active:bg-booked/40",
@@ -39,7 +39,7 @@ export function GridLane({
               variant="small"
               tone={look === "taken" ? "ink" : "on-chip"}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_GRID_SCALE}
             >
               {text}
             </AppText>

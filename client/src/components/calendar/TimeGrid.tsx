@@ -1,9 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { useTextScale } from "../../device/textScale";
 import { AppText } from "../text/AppText";
 import { GridLane } from "./GridLane";
-import { GUTTER_WIDTH, ROW_HEIGHT, type GridColumn } from "./gridModel";
+import { MAX_GRID_SCALE, ROW_HEIGHT, type GridColumn } from "./gridModel";
+
+const GUTTER_WIDTH = 48;
+const HEADING_HEIGHT = 48;
 
 interface Props {
   /** The wall time at the top of each 30-minute row. */
@@ -19,7 +23,9 @@ export function TimeGrid({ times, columns, minColumnWidth, focusRow }: Props) {
   const body = useRef<ScrollView>(null);
   const headings = useRef<FlashListRef<GridColumn>>(null);
   const [available, setAvailable] = useState(0);
-  const width = Math.max(minColumnWidth, Math.floor(available / columns.length));
+  const scale = Math.min(Math.max(useTextScale(), 1), MAX_GRID_SCALE);
+  const [gutter, height] = [GUTTER_WIDTH * scale, HEADING_HEIGHT * scale];
+  const width = Math.max(Math.ceil(minColumnWidth * scale), Math.floor(available / columns.length));
   const list = {
     horizontal: true,
     data: columns,
@@ -34,24 +40,30 @@ export function TimeGrid({ times, columns, minColumnWidth, focusRow }: Props) {
   return (
     <View
       className="flex-1"
-      onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.width - GUTTER_WIDTH)}
+      onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.width - gutter)}
     >
-      <View
-        aria-hidden
-        className="h-14 border-b border-outline"
-        style={{ paddingLeft: GUTTER_WIDTH }}
-      >
+      <View aria-hidden className="border-b border-outline" style={{ paddingLeft: gutter, height }}>
         <FlashList
           {...list}
           ref={headings}
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
           renderItem={({ item }) => (
-            <View className="h-14 items-center justify-center px-0.5" style={{ width }}>
-              <AppText variant="small" bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <View className="items-center justify-center px-0.5" style={{ width, height }}>
+              <AppText
+                variant="small"
+                bold
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_GRID_SCALE}
+              >
                 {item.label}
               </AppText>
-              <AppText variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_GRID_SCALE}
+              >
                 {item.detail}
               </AppText>
             </View>
@@ -63,13 +75,13 @@ export function TimeGrid({ times, columns, minColumnWidth, focusRow }: Props) {
           <View aria-hidden className="absolute inset-0">
             {times.map((time, row) => (
               <View key={row} className="border-b border-card" style={{ height: ROW_HEIGHT }}>
-                <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.1}>
+                <AppText variant="small" tone="muted" maxFontSizeMultiplier={MAX_GRID_SCALE}>
                   {time.endsWith("00") ? time : ""}
                 </AppText>
               </View>
             ))}
           </View>
-          <View className="flex-1" style={{ marginLeft: GUTTER_WIDTH }}>
+          <View className="flex-1" style={{ marginLeft: gutter }}>
             <FlashList
               {...list}
               tabIndex={0}

@@ -1,5 +1,6 @@
 export const ROW_HEIGHT = 48;
-export const GUTTER_WIDTH = 48;
+/** The grid and its text grow no further, so that a phone still shows more than one column. */
+export const MAX_GRID_SCALE = 1.4;
 
 /** Positions are in rows from the top of the day, and may be fractional. */
 export interface GridBlock {

@@ -9,5 +9,4 @@ export const joined = (...parts: (string | number | false | null | undefined)[])
 /** An account has no name until its profile is completed. */
 export const nameOf = ({ name, email }: Named): string => name || email;
 
-export const nameAndEmail = ({ name, email }: Named): string =>
-  name ? `${name} (${email})` : email;
+export const nameAndEmail = ({ name, email }: Named): string => joined(name, email);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { TimeGrid } from "../../components/calendar/TimeGrid";
 import { EmptyState } from "../../components/status/EmptyState";
 import { AppText } from "../../components/text/AppText";
+import { useCramped } from "../../hooks/useCramped";
 import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useNow } from "../../hooks/useNow";
@@ -21,6 +22,7 @@ export function ResourceGrid({ availability: { date, resources, minutesLeft }, t
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const [format, now, { timeZone }] = [useFormat(), useNow(), useSettings()];
+  const cramped = useCramped();
   const [choice, setChoice] = useState<{ resource: ListedResource; start: number }>();
 
   const day = daySpan(date, timeZone);
@@ -53,7 +55,9 @@ export function ResourceGrid({ availability: { date, resources, minutesLeft }, t
   return (
     <>
       <AppText variant="small" tone="muted">
-        {t("bookings.minutesLeft", { minutes: minutesLeft })}
+        {t(cramped ? "bookings.minutesLeftShort" : "bookings.minutesLeft", {
+          minutes: minutesLeft,
+        })}
       </AppText>
       <TimeGrid
         times={slots.map(format.time)}

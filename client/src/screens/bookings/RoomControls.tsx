@@ -1,6 +1,7 @@
 import { AC_RANGE, type Booking, type RoomDevice, type RoomOrder } from "@library-patron/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Stepper } from "../../components/fields/Stepper";
 import { SwitchRow } from "../../components/fields/SwitchRow";
@@ -49,15 +50,18 @@ export function RoomControls({ booking }: { booking: Booking }) {
             onChange={(on) => send({ device, value: on ? "on" : "off" })}
           />
         ))}
+        <View className="py-2 pl-4 pr-3">
+          {" "}
+          <Stepper
+            {...AC_RANGE}
+            label={t("bookings.ac")}
+            value={degrees}
+            text={`${valueOf("ac") === null ? "–" : format.number(degrees, 1)} °C`}
+            disabled={command.disabled}
+            onChange={(value) => send({ device: "ac", value })}
+          />
+        </View>
       </RowGroup>
-      <Stepper
-        {...AC_RANGE}
-        label={t("bookings.ac")}
-        value={degrees}
-        text={valueOf("ac") === null ? t("bookings.notSet") : `${format.number(degrees, 1)} °C`}
-        disabled={command.disabled}
-        onChange={(value) => send({ device: "ac", value })}
-      />
       {silent && <Message tone="bad" text={t("bookings.silent")} />}
       <ActionMessage action={command} />
     </>

@@ -1,5 +1,5 @@
 import { calendarDate, shiftDate, type ConsultSlot } from "@library-patron/contract";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -8,7 +8,7 @@ import { column } from "../../components/frames/column";
 import { AppText } from "../../components/text/AppText";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
-import { useParams } from "../../routes/navigation";
+import { useAppNavigation, useParams } from "../../routes/navigation";
 import { consultationsApi } from "../../services/consultations";
 import { ConsultModal } from "./ConsultModal";
 import { SlotWeek } from "./SlotWeek";
@@ -16,22 +16,19 @@ import { SlotWeek } from "./SlotWeek";
 export function ConsultWeekScreen() {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useAppNavigation();
   const params = useParams<"ConsultWeek">();
   const today = format.isoDate(useNow());
   const [from, setFrom] = useState(calendarDate.safeParse(params.from).data ?? today);
   const [chosen, setChosen] = useState<ConsultSlot[]>();
   const query = consultationsApi.useConsultWeekQuery({ query: { topic: params.topic, from } });
+  useEffect(() => navigation.setOptions({ title: params.topic }), [navigation, params.topic]);
   return (
     <View className={`flex-1 gap-2 ${column("wide")}`}>
       <View className="flex-row items-center gap-1">
-        <View className="flex-1">
-          <AppText bold numberOfLines={2}>
-            {params.topic}
-          </AppText>
-          <AppText variant="small" tone="muted">
-            {format.custom(from, { month: "long", year: "numeric" })}
-          </AppText>
-        </View>
+        <AppText bold className="flex-1" maxFontSizeMultiplier={1.6}>
+          {format.custom(from, { month: "short", year: "numeric" })}
+        </AppText>
         <IconButton
           icon="chevron-left"
           label={t("consultations.previous")}

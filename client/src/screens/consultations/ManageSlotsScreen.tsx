@@ -5,7 +5,7 @@ import { ListCard } from "../../components/cards/ListCard";
 import { QueryList } from "../../components/frames/QueryList";
 import { resultsOf } from "../../components/frames/query";
 import { Fact } from "../../components/text/Fact";
-import { nameAndEmail } from "../../components/text/wording";
+import { joined, nameAndEmail } from "../../components/text/wording";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppNavigation } from "../../routes/navigation";
@@ -28,7 +28,7 @@ export function ManageSlotsScreen() {
       renderRow={(slot) => (
         <ListCard
           title={slot.topic}
-          subtitle={format.span(slot.start, slot.end)}
+          subtitle={joined(format.span(slot.start, slot.end), slot.staffName)}
           chips={[
             slot.attendee
               ? { label: t("bookings.status.booked"), tone: "booked" }
@@ -37,6 +37,7 @@ export function ManageSlotsScreen() {
           footer={
             <ConfirmButton
               label={t("common.delete")}
+              className="self-start"
               disabled={withdraw.disabled}
               question={{
                 title: t("consultations.withdrawTitle"),
@@ -46,7 +47,6 @@ export function ManageSlotsScreen() {
             />
           }
         >
-          <Fact label={t("consultations.adviser")} value={slot.staffName} />
           <Fact
             label={t("events.whoIsComing")}
             value={slot.attendee && nameAndEmail(slot.attendee)}

@@ -12,7 +12,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { TimeGrid } from "../../components/calendar/TimeGrid";
 import type { GridBlock, GridColumn } from "../../components/calendar/gridModel";
-import { Message } from "../../components/status/Message";
+import { AppText } from "../../components/text/AppText";
 import { useFormat } from "../../hooks/useFormat";
 import { useSettings } from "../../hooks/useHome";
 import { useNow } from "../../hooks/useNow";
@@ -64,7 +64,9 @@ export function SlotWeek({ from, slots, onChoose }: Props) {
   const rows = slots.length > 0 ? slots.map((slot) => rowOf(spanOf(slot).start)) : [rowOf(now)];
   return (
     <>
-      {slots.length === 0 && <Message text={t("consultations.noneThisWeek")} />}
+      <AppText variant="small" tone="muted" aria-live="polite">
+        {t(slots.length > 0 ? "consultations.pickSlot" : "consultations.noneThisWeek")}
+      </AppText>
       <TimeGrid
         times={TIMES}
         columns={columns}

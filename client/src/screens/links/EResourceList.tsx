@@ -22,7 +22,14 @@ export function EResourceList({ onPress, header }: Props) {
       query={linksApi.useEResourcesQuery()}
       rowsOf={({ results }) => matching(results, typed)}
       keyOf={({ id }) => id}
-      pinned={<SearchField label={t("links.search")} value={typed} onChangeText={setTyped} />}
+      pinned={
+        <SearchField
+          label={t("links.search")}
+          placeholder={t("links.searchHint")}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      }
       header={header}
       renderRow={(resource) => (
         <ListCard

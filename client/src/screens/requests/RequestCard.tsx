@@ -6,6 +6,7 @@ import {
 } from "@library-patron/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ListCard } from "../../components/cards/ListCard";
 import type { Tone } from "../../components/status/tones";
 import { Fact } from "../../components/text/Fact";
@@ -39,18 +40,20 @@ export function RequestCard({ request, footer }: Props) {
       ]}
       footer={footer}
     >
-      {"patron" in request && (
-        <Fact label={t("requests.from")} value={nameAndEmail(request.patron)} />
-      )}
-      <Fact label={t("requests.isbn")} value={request.isbn} />
-      <Fact label={t("requests.neededBy")} value={neededBy && day(neededBy)} />
-      <Fact
-        label={t("requests.format")}
-        value={format ? t(`requests.formats.${format}`) : request.format}
-      />
-      <Fact label={t("requests.reason")} value={request.reason} />
-      <Fact label={t("requests.notes")} value={request.notes} />
-      <Fact label={t("requests.staffNote")} value={request.staffNote} />
+      <View className="gap-2 py-1">
+        {"patron" in request && (
+          <Fact label={t("requests.from")} value={nameAndEmail(request.patron)} />
+        )}
+        <Fact label={t("requests.isbn")} value={request.isbn} />
+        <Fact label={t("requests.neededBy")} value={neededBy && day(neededBy)} />
+        <Fact
+          label={t("requests.format")}
+          value={format ? t(`requests.formats.${format}`) : request.format}
+        />
+        <Fact label={t("requests.reason")} value={request.reason} />
+        <Fact label={t("requests.notes")} value={request.notes} />
+        <Fact label={t("requests.staffNote")} value={request.staffNote} />
+      </View>
     </ListCard>
   );
 }

@@ -67,7 +67,7 @@ export function PatronsScreen() {
         }
         header={
           q === "" && (
-            <AppText variant="title" level={2} className="-mb-4">
+            <AppText variant="title" level={2} className="-mb-1">
               {t("desk.patron.staff")}
             </AppText>
           )

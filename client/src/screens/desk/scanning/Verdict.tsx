@@ -4,6 +4,7 @@ import { Icon, type IconName } from "../../../components/icons/Icon";
 import { TONES, type Tone } from "../../../components/status/tones";
 import { AppText } from "../../../components/text/AppText";
 import { joined } from "../../../components/text/wording";
+import { useCramped } from "../../../hooks/useCramped";
 
 export interface VerdictProps {
   tone: Tone;
@@ -20,6 +21,7 @@ export interface VerdictProps {
 export function Verdict({ large, ...verdict }: VerdictProps & { large?: boolean }) {
   const { tone, icon, headline, subject, detail, code } = verdict;
   const { fill, ink } = TONES[tone];
+  const cramped = useCramped();
   const heading = joined(headline, code);
 
   // iOS has no live regions.
@@ -29,11 +31,11 @@ export function Verdict({ large, ...verdict }: VerdictProps & { large?: boolean 
 
   if (!large) {
     return (
-      <View className="flex-row items-center gap-3 rounded-xl bg-card p-3">
+      <View className={`gap-3 rounded-xl bg-card p-3 ${cramped ? "" : "flex-row items-center"}`}>
         <View className={`h-12 w-12 items-center justify-center rounded-lg ${fill}`}>
           <Icon name={icon} colour={ink} />
         </View>
-        <View className="flex-1">
+        <View className="shrink">
           <AppText bold>{heading}</AppText>
           <AppText variant="small">{joined(subject, detail)}</AppText>
         </View>
@@ -43,9 +45,9 @@ export function Verdict({ large, ...verdict }: VerdictProps & { large?: boolean 
   return (
     <View className={`flex-row flex-wrap items-center gap-4 rounded-xl p-5 ${fill}`}>
       <View className="shrink grow basis-56 gap-1">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3">
           <Icon name={icon} size={40} colour={ink} />
-          <AppText variant="heading" tone={ink} maxFontSizeMultiplier={1.2} className="flex-1">
+          <AppText variant="heading" tone={ink} maxFontSizeMultiplier={1.1} className="shrink">
             {headline}
           </AppText>
         </View>

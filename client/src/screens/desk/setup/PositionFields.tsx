@@ -5,6 +5,7 @@ import { Button } from "../../../components/buttons/Button";
 import { FormNumber } from "../../../components/forms/FormNumber";
 import { Message } from "../../../components/status/Message";
 import { locationObstacle, takeFix, type LocationProblem } from "../../../device/location";
+import { useCramped } from "../../../hooks/useCramped";
 import type { SettingsForm } from "./useSettingsForm";
 
 const AXES = ["latitude", "longitude"] as const;
@@ -13,6 +14,7 @@ type Reading = "busy" | LocationProblem | { accuracy: number };
 
 export function PositionFields({ form }: { form: SettingsForm }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const [reading, setReading] = useState<Reading>();
 
   async function locate() {
@@ -30,7 +32,7 @@ export function PositionFields({ form }: { form: SettingsForm }) {
     <>
       <View className="flex-row flex-wrap gap-3">
         {AXES.map((axis) => (
-          <View key={axis} className="grow basis-32">
+          <View key={axis} className={cramped ? "w-full" : "grow basis-32"}>
             <FormNumber
               form={form}
               name={axis}

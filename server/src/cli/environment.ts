@@ -14,9 +14,11 @@ export function withEnvironment(command: Command, prefix = "LIBRARY_PATRON"): Co
     option.env(name);
     // Commander listens for a variable only if the option had it when it was added.
     const events = command as Command & EventEmitter;
-    events.on(`optionEnv:${option.name()}`, (given?: string) =>
-      events.emit(`option:${option.name()}`, given),
-    );
+    events.on(`optionEnv:${option.name()}`, (given?: string) => {
+      events.emit(`option:${option.name()}`, given);
+      const key = option.attributeName();
+      command.setOptionValueWithSource(key, command.getOptionValue(key), "env");
+    });
   }
   return command;
 }

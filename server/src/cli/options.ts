@@ -1,3 +1,4 @@
+import proxyAddress from "@fastify/proxy-addr";
 import { InvalidArgumentError, Option, type Command } from "commander";
 import type { StoreLocation } from "../models/openStore";
 import { LOG_LEVELS } from "../routes/http/logging";
@@ -24,6 +25,19 @@ export const urlOption = (flag: string, description: string, schemes: string[]) 
     throw new InvalidArgumentError(`Give a URL that starts with ${schemes.join(":// or ")}://.`);
   });
 
+export const proxyOption = () =>
+  new Option(
+    "--trust-proxy <addresses>",
+    "proxies whose X-Forwarded-For is believed: addresses or ranges, separated by commas",
+  ).argParser((value) => {
+    try {
+      if (value) proxyAddress.compile(value.split(",").map((address) => address.trim()));
+      return value;
+    } catch {
+      throw new InvalidArgumentError("Give addresses or ranges, such as 127.0.0.1,10.0.0.0/8.");
+    }
+  });
+
 export const originOption = () =>
   urlOption("--allow-origin", "another origin whose pages may call the API", ["https", "http"]);
 
@@ -41,5 +55,12 @@ export const withLocation = (command: Command) =>
       const { data, databaseUrl } = command.opts<StoreLocation>();
       if (!data && !databaseUrl) {
         command.error("error: say where the library is, with --data or --database-url");
+      }
+      // Whoever types a folder does not expect a forgotten variable to lead to another library.
+      const sourceOf = (key: keyof StoreLocation) => command.getOptionValueSource(key);
+      if (sourceOf("data") === "cli" && sourceOf("databaseUrl") === "env") {
+        command.error(
+          "error: --data and LIBRARY_PATRON_DATABASE_URL name two libraries; drop one of them",
+        );
       }
     });

@@ -80,6 +80,13 @@ test.each([
   [["serve"], {}, "--data or --database-url"],
   [["serve"], { LIBRARY_PATRON_PORT: "eighty" }, "A port is a number"],
   [["serve", "--database-url", "mysql://x"], {}, "starts with postgres://"],
+  [["serve", "--data", "unused", "--trust-proxy", "nginx"], {}, "Give addresses or ranges"],
+  [["serve", "--data", "package.json"], {}, "A file is in the way"],
+  [
+    ["import", "export.csv", "--data", "unused"],
+    { LIBRARY_PATRON_DATABASE_URL: "postgres://127.0.0.1:1/library" },
+    "name two libraries",
+  ],
   [["add-staff", "a@example.org", "--data", "unused"], {}, "A password has 8 to 256 characters"],
 ])("%j with %j is refused: %s", async (args, env, message) => {
   const { status, stderr } = await runCommand(args, { env });

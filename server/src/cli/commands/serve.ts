@@ -9,6 +9,7 @@ import {
   logLevelOption,
   originOption,
   portOption,
+  proxyOption,
   urlOption,
   withLocation,
 } from "../options";
@@ -20,10 +21,7 @@ export const serveCommand = withLocation(new Command("serve"))
   .description("serve a real library, with the app's web build")
   .addOption(portOption("--port", "the HTTP port").default(8080))
   .addOption(hostOption("--host", "the address to listen on"))
-  .option(
-    "--trust-proxy <addresses>",
-    "proxies whose X-Forwarded-For is believed: addresses or ranges, separated by commas",
-  )
+  .addOption(proxyOption())
   .addOption(originOption())
   .addOption(portOption("--sip2-port", "answer drop points over SIP2 on this port"))
   .addOption(hostOption("--sip2-host", "the address for SIP2, which is not encrypted"))

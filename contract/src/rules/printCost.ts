@@ -1,13 +1,13 @@
 import type { Settings } from "../topics/settings";
 
-export interface PrintOrder {
+interface PrintOrder {
   pages: number;
   copies: number;
   colour: boolean;
   duplex: boolean;
 }
 
-export type PrintRates = Pick<Settings, "printCentsMono" | "printCentsColour">;
+type PrintRates = Pick<Settings, "printCentsMono" | "printCentsColour">;
 
 /** Each copy starts on a new sheet, so an odd last page is rounded up in every copy. */
 const printSheets = ({ pages, copies, duplex }: PrintOrder): number =>

@@ -13,7 +13,6 @@ export const requestRefusals = {
 export const MAX_OPEN_REQUESTS = 10;
 export const REQUEST_KINDS = ["interlibrary", "purchase"] as const;
 export const REQUEST_STATUSES = ["submitted", "approved", "rejected", "fulfilled"] as const;
-export type RequestKind = (typeof REQUEST_KINDS)[number];
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 const decisionStatus = z.enum(REQUEST_STATUSES).exclude(["submitted"]);

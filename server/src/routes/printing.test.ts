@@ -172,5 +172,5 @@ test("staff can take a mistaken top-up off again, but no more than is left", asy
   expect(await staff.refusal(printCalls.topUp, of(-5001))).toBe("insufficient_balance");
   expect(await staff.call(printCalls.topUp, of(-4500))).toMatchObject({ printBalance: 500 });
   const [latest] = (await staff.call(activityCalls.list)).results;
-  expect(latest).toMatchObject({ action: "topped_up", note: "-45.00 EUR" });
+  expect(latest).toMatchObject({ action: "top_up_corrected", note: "45.00 EUR" });
 });

@@ -15,7 +15,7 @@ import {
   type Span,
 } from "@library-patron/contract";
 
-export interface BookingState extends Span {
+interface BookingState extends Span {
   checkInBy: number;
   checkedInAt: number | null;
   outcome: "released" | "cancelled" | "no_show" | null;
@@ -52,7 +52,7 @@ function chargedSpan({ start, end, outcome, releasedAt }: BookingState): Span {
 export const allowanceLeft = (kind: ResourceKind, own: BookingState[], day: Span): number =>
   own.reduce((left, booking) => left - overlapOf(chargedSpan(booking), day), DAILY_ALLOWANCE[kind]);
 
-export interface ClaimFacts {
+interface ClaimFacts {
   wanted: Span;
   kind: ResourceKind;
   /** The patron's bookings of this kind on the days concerned. */

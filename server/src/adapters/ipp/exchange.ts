@@ -1,7 +1,7 @@
 import { createRequire } from "node:module";
 import { postToDevice } from "../postToDevice";
 
-export type Attributes = Record<string, unknown>;
+type Attributes = Record<string, unknown>;
 
 interface IppMessage {
   "operation-attributes-tag"?: Attributes;
@@ -15,7 +15,7 @@ const codec = createRequire(import.meta.url)("@sealsystems/ipp") as {
   parse(bytes: Buffer): IppReply;
 };
 
-export interface IppRequest {
+interface IppRequest {
   operation: "Get-Jobs" | "Validate-Job" | "Print-Job";
   attributes: Attributes;
   job?: Attributes;

@@ -21,7 +21,7 @@ export interface Sip2Options {
   limits?: Partial<Limits>;
 }
 
-export interface Sip2Listener {
+interface Sip2Listener {
   port: number;
   /** Hangs up on every device, and waits for the check-ins under way. */
   close(): Promise<void>;

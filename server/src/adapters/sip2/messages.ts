@@ -6,7 +6,7 @@ const MAX_FIELD_LENGTH = 255;
 const TRAILER = /(?:AY(\d))?(?:AZ([\dA-Fa-f]{4}))?$/;
 
 /** The error detection that a request used, which its answer mirrors. */
-export interface Trailer {
+interface Trailer {
   sequence?: string;
   checksummed: boolean;
 }
@@ -17,7 +17,7 @@ export interface Request {
   fields: Map<string, string>;
 }
 
-export interface Parsed extends Trailer {
+interface Parsed extends Trailer {
   request: Request | "garbled" | "unsupported";
 }
 

@@ -7,10 +7,7 @@ import { sha256 } from "./secrets";
 
 const WRONG_GUESSES: RefusalCode[] = ["wrong_credentials", "wrong_password", "wrong_reset_code"];
 
-export type GuessGuard = <Result>(
-  account: string,
-  attempt: () => Promise<Result>,
-) => Promise<Result>;
+type GuessGuard = <Result>(account: string, attempt: () => Promise<Result>) => Promise<Result>;
 
 export const unguarded: GuessGuard = (_account, attempt) => attempt();
 

@@ -13,7 +13,7 @@ import { clearTasks, requestShelving } from "./tasks";
 const PICKUP_CODE_LENGTH = 4;
 
 /** Where a copy is when it becomes free, which decides what staff are asked to do. */
-export type Whereabouts =
+type Whereabouts =
   { at: "desk" | "stacks" | "drop_point" } | { at: "hold_shelf"; pickupCode: string | null };
 
 /**

@@ -1,7 +1,7 @@
 import { Refusal } from "../../rules/refusal";
 import type { Scope } from "../library";
 
-export interface Place {
+interface Place {
   floorId: string | null;
   pinId: string | null;
 }

@@ -6,7 +6,7 @@ import { notFound, Refusal } from "../../rules/refusal";
 import type { Scope } from "../library";
 import { readFloor } from "./floors";
 
-export interface PlanImage {
+interface PlanImage {
   content: Buffer;
   mediaType: string;
   width: number;

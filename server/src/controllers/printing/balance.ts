@@ -12,7 +12,7 @@ export async function changeBalance(scope: Scope, userId: string, cents: number)
 
 export async function topUp(scope: Scope, patronId: string, cents: number): Promise<User> {
   const user = await changeBalance(scope, patronId, cents);
-  const note = `${(cents / 100).toFixed(2)} ${scope.settings.currency}`;
-  await record(scope, "topped_up", { patronId, note });
+  const note = `${(Math.abs(cents) / 100).toFixed(2)} ${scope.settings.currency}`;
+  await record(scope, cents > 0 ? "topped_up" : "top_up_corrected", { patronId, note });
   return user;
 }

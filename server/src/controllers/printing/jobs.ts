@@ -8,7 +8,7 @@ import { changeBalance } from "./balance";
 
 const ORDER = { by: "printJobs.createdAt", id: "printJobs.id" };
 
-export type Ending = "done" | "failed" | "cancelled";
+type Ending = "done" | "failed" | "cancelled";
 
 export function jobView({ endedAt, delivery, sentAt, attempts, ...job }: PrintJobRow): PrintJob {
   return { ...job, colour: !!job.colour, duplex: !!job.duplex, createdAt: toIso(job.createdAt) };

@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import type * as PdfLib from "pdf-lib";
 
-export type PdfVerdict = number | "encrypted" | "unreadable";
+type PdfVerdict = number | "encrypted" | "unreadable";
 
 export const PDF_LIMITS = { timeMs: 10_000, heapMb: 384, unpackedMb: 128 };
 

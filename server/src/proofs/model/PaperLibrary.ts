@@ -21,7 +21,7 @@ export interface PaperLoan {
   returning: boolean;
 }
 
-export interface PaperReservation {
+interface PaperReservation {
   userId: string;
   /** Any copy of the title or volume that is wanted. */
   like: PaperCopy;

@@ -16,14 +16,14 @@ import type { PaperCopy, PaperLoan } from "./PaperLibrary";
 import type { World } from "./World";
 
 /** What the dice chose. A move uses the parts that it needs. */
-export interface Choice {
+interface Choice {
   patron: Person;
   copy: PaperCopy;
   pick<Item>(items: Item[]): Item | undefined;
 }
 
 /** One call: how to send it, and how the paper library plays it. */
-export interface Move {
+interface Move {
   send(key: string): Promise<Reply>;
   onPaper(): string;
   /** The copy that is scanned; a missing one counts as found even if the call is refused. */

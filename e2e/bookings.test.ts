@@ -58,6 +58,19 @@ test("with 1.5 hours booked today, one more hour is refused for the daily limit"
   await see(page, "Oak room");
 });
 
+test("in large text, the filters move into a dialog", async () => {
+  const { library, add, patron } = await libraryWithRoom();
+  await add("room", "Booth", 1);
+  const page = await openApp(library, { as: patron, path: "/rooms", textScale: 2 });
+  await see(page, "Booth");
+  await button(page, "Filters").click();
+  await button(page, "People: more").click();
+  await inspect(page, "rooms-filter-dialog");
+  await button(page, "Done").click();
+  await gone(page, "Booth");
+  await see(page, "Oak room");
+});
+
 test("a room booked for 10:00 is a no-show at 10:16, and its slot is free", async () => {
   const { library, book, patron } = await libraryWithRoom(at("09:00"));
   await book(patron, "10:00", "11:00");

@@ -1,11 +1,15 @@
 import {
   areaCalls,
+  checkInCalls,
   deskCalls,
   eventCalls,
   floorCalls,
+  itemCalls,
   machineTokenCalls,
   patronCalls,
+  reservationCalls,
   resourceCalls,
+  searchCalls,
 } from "@library-patron/contract";
 import type { Page } from "playwright-core";
 import { button, field, type Person } from "../support";
@@ -19,6 +23,18 @@ const heldCopy = async (me: Person) => first(await me.call(deskCalls.holds)).cop
 async function shelfPin(me: Person) {
   const { id, pins } = first(await me.call(floorCalls.list));
   return `/staff/floors/${id}/pin?id=${first(pins.filter(({ kind }) => kind === "shelf")).id}`;
+}
+
+/** Leaves a copy on the hold shelf that nobody wants. */
+async function cancelledHold(me: Person) {
+  const { id: itemId } = first(
+    await me.call(searchCalls.search, { query: { q: "Der Zauberberg" } }),
+  );
+  const { barcode } = first((await me.call(itemCalls.read, { params: { id: itemId } })).copies);
+  const { id } = await me.reserve(itemId);
+  await me.call(checkInCalls.checkIn, { body: { barcode } });
+  await me.call(reservationCalls.cancel, { params: { id } });
+  return "/desk/hold-tasks";
 }
 
 async function scan(page: Page, label: string, ...barcodes: string[]) {
@@ -59,7 +75,7 @@ export const STAFF_STOPS: Stops = {
       act: (page, { desk }) => press(page, desk.holds.extend),
     },
   ],
-  HoldTasks: "/desk/hold-tasks",
+  HoldTasks: cancelledHold,
   ReshelveTasks: "/desk/reshelve",
   DropPointTasks: "/desk/drop-points",
   DeskActivity: "/desk/activity",
@@ -117,7 +133,6 @@ export const STAFF_STOPS: Stops = {
       act: (page, { requests }) => press(page, requests.decide.approved),
     },
   ],
-  // Last, because its scan ticks a task off.
   Staff: [
     { path: "/staff" },
     {

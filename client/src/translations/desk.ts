@@ -357,7 +357,7 @@ export const de: typeof en = {
       "Versuchen Sie einen Teil des Namens. Eine selbst eingetragene Ausweisnummer gilt erst nach der Bestätigung.",
     narrow: "Es gibt vielleicht weitere. Geben Sie mehr vom Namen ein.",
     staff: "Personal",
-    loans: "Ausleihen ({{open}} von {{limit}})",
+    loans: "Ausleihen ({{open}}\u00a0von\u00a0{{limit}})",
     noLoans: "Es ist nichts ausgeliehen.",
     reservations: "Vormerkungen",
     noReservations: "Es ist nichts vorgemerkt.",
@@ -561,7 +561,7 @@ export const de: typeof en = {
     },
   },
   setup: {
-    title: "Einrichtung ({{finished}} von {{total}})",
+    title: "Einrichtung ({{finished}}\u00a0von\u00a0{{total}})",
     position: { label: "Position festlegen", why: "Bis dahin ist die Selbstausleihe aus" },
     timeZone: { label: "Zeitzone wählen", why: "Bis dahin gelten alle Zeiten in UTC" },
     contact: { label: "Kontaktdaten eintragen", why: "Telefon, E-Mail und Öffnungszeiten" },

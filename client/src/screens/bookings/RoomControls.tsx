@@ -56,7 +56,7 @@ export function RoomControls({ booking }: { booking: Booking }) {
             {...AC_RANGE}
             label={t("bookings.ac")}
             value={degrees}
-            text={`${valueOf("ac") === null ? "–" : format.number(degrees, 1)} °C`}
+            text={valueOf("ac") === null ? "°C" : `${format.number(degrees, 1)} °C`}
             disabled={command.disabled}
             onChange={(value) => send({ device: "ac", value })}
           />

@@ -8,7 +8,7 @@ import { useMeasureText } from "./useMeasureText";
 /** A reading's four values. Those of a stale one lose their colours, which would vouch for them. */
 export function MeasureGrid({ reading, stale }: { reading: Measurements; stale: boolean }) {
   const textOf = useMeasureText();
-  const cell = useCramped() ? "w-full" : "grow basis-2/5";
+  const cell = useCramped() ? "w-full" : "grow basis-2/5 md:basis-1/5";
   return (
     <View className="flex-row flex-wrap gap-3">
       {MEASURES.map((measure) => {

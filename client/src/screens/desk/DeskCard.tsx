@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const CELL = "shrink grow basis-56";
+const CELL = "shrink grow basis-48";
 
 /** A copy in one of the desk's lists. Its cells line up like a table's where there is room. */
 export function DeskCard({ title, barcode, detail, patron, note, actions, ...rest }: Props) {

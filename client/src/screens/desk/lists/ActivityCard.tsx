@@ -25,7 +25,7 @@ export function ActivityCard({ activity }: { activity: Activity }) {
           <AppText bold>{joined(what, patron && nameOf(patron), barcode)}</AppText>
           {note ? (
             <AppText variant="small">
-              {action === "settings_changed" ? settingNames(note) : `“${note}”`}
+              {action === "settings_changed" ? settingNames(note) : note}
             </AppText>
           ) : null}
         </View>

@@ -46,7 +46,7 @@ export function Verdict({ large, ...verdict }: VerdictProps & { large?: boolean 
     <View className={`flex-row flex-wrap items-center gap-4 rounded-xl p-5 ${fill}`}>
       <View className="shrink grow basis-56 gap-1">
         <View className="flex-row flex-wrap items-center gap-x-3">
-          <Icon name={icon} size={40} colour={ink} />
+          {!cramped && <Icon name={icon} size={40} colour={ink} />}
           <AppText variant="heading" tone={ink} maxFontSizeMultiplier={1.1} className="shrink">
             {headline}
           </AppText>

@@ -4,7 +4,6 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
 import { useLeaveOnSuccess } from "../../../components/forms/useLeaveOnSuccess";
-import type { ColumnWidth } from "../../../components/frames/column";
 import { Screen } from "../../../components/frames/Screen";
 import { ActionMessage } from "../../../components/status/ActionMessage";
 import { useAction } from "../../../hooks/useAction";
@@ -12,14 +11,15 @@ import { deskApi } from "../../../services/desk";
 
 interface Props<Typed extends FieldValues, Checked> {
   form: UseFormReturn<Typed, unknown, Checked>;
-  width?: ColumnWidth;
+  /** It takes a monitor's width, and Save stays in view. */
+  long?: boolean;
   children: ReactNode;
 }
 
 /** Saves only the settings that were edited, so that a colleague's change to another one stands. */
 export function SettingsFormScreen<Typed extends FieldValues, Checked extends SettingsChange>({
   form,
-  width,
+  long,
   children,
 }: Props<Typed, Checked>) {
   const { t } = useTranslation();
@@ -30,22 +30,21 @@ export function SettingsFormScreen<Typed extends FieldValues, Checked extends Se
     const edited = Object.entries(settings).filter(([name]) => name in dirtyFields);
     return save.run({ body: Object.fromEntries(edited) });
   });
+  const saving = (
+    <>
+      <ActionMessage action={save} />
+      <Button
+        label={t("common.save")}
+        action={save}
+        onPress={submit}
+        className={long ? "w-full max-w-md self-end" : ""}
+      />
+    </>
+  );
   return (
-    <Screen
-      width={width}
-      footer={
-        <>
-          <ActionMessage action={save} />
-          <Button
-            label={t("common.save")}
-            action={save}
-            onPress={submit}
-            className={width === "wide" ? "w-full max-w-md self-end" : ""}
-          />
-        </>
-      }
-    >
+    <Screen width={long ? "wide" : "normal"} footer={long && saving}>
       {children}
+      {!long && saving}
     </Screen>
   );
 }

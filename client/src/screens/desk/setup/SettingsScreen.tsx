@@ -31,7 +31,7 @@ export function SettingsScreen() {
   });
 
   return (
-    <SettingsFormScreen form={form} width="wide">
+    <SettingsFormScreen form={form} long>
       <Columns
         main={
           <>

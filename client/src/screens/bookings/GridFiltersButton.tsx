@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { ModalCard } from "../../components/overlays/ModalCard";
+import { joined } from "../../components/text/wording";
 import { GridFilters, type GridFiltersProps } from "./GridFilters";
 
 /** The filters in a modal, for when they would leave the grid no room. */
@@ -10,13 +11,14 @@ export function GridFiltersButton(filters: GridFiltersProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { time, people } = filters.wishes;
+  const count = Number(time !== "") + Number(people > 1);
   const close = () => setOpen(false);
   return (
     <>
       <IconButton
         icon="tune"
-        label={t("bookings.filters")}
-        badge={Number(time !== "") + Number(people > 1)}
+        label={joined(t("bookings.filters"), count)}
+        badge={count}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { EmptyState, type EmptyStateProps } from "../status/EmptyState";
 import { RefreshBar } from "../status/RefreshBar";
@@ -14,7 +14,10 @@ interface Props<Data, Row> {
   /** `resultsOf` for a plain list or pages. */
   rowsOf: (data: Data) => readonly Row[];
   keyOf: (row: Row) => string;
-  /** Rows are recycled: give one that holds state, such as an action, a `key`. */
+  /**
+   * Rows are recycled: give one that holds state, such as an action, a `key`. For a long list,
+   * declare this outside the screen, or every row is drawn again as each page loads.
+   */
   renderRow: (row: Row) => ReactElement;
   empty: EmptyStateProps;
   /** Stays in view above the list: a search field or a strip. */
@@ -44,6 +47,10 @@ export function QueryList<Data, Row = ResultIn<Data>>({
   const data = shownData(query);
   const rows = useMemo(() => (data === undefined ? [] : rowsOf(data)), [data, rowsOf]);
   const inColumn = column(width);
+  const renderItem = useCallback(
+    ({ item }: { item: Row }) => <View className={`pt-3 ${inColumn}`}>{renderRow(item)}</View>,
+    [inColumn, renderRow],
+  );
 
   return (
     <View className="flex-1">
@@ -53,7 +60,7 @@ export function QueryList<Data, Row = ResultIn<Data>>({
         key={listKey}
         data={rows}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View className={`pt-3 ${inColumn}`}>{renderRow(item)}</View>}
+        renderItem={renderItem}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { memo } from "react";
 import type { ColourName } from "../../theme/palette";
 import { useColours } from "../../theme/useColours";
 
@@ -11,6 +12,6 @@ interface Props {
 }
 
 /** Always decoration: the control or text beside it carries the name. */
-export function Icon({ name, size = 24, colour = "ink" }: Props) {
+export const Icon = memo(function Icon({ name, size = 24, colour = "ink" }: Props) {
   return <MaterialIcons aria-hidden name={name} size={size} color={useColours()[colour]} />;
-}
+});

@@ -1,8 +1,12 @@
+import type { Loan } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { resultsOf } from "../../components/frames/query";
 import { QueryList } from "../../components/frames/QueryList";
 import { loansApi } from "../../services/loans";
-import { LoanCard } from "./LoanCard";
+import { HistoryCard } from "./HistoryCard";
+
+const keyOf = ({ id }: Loan) => id;
+const renderRow = (loan: Loan) => <HistoryCard loan={loan} />;
 
 export function HistoryList() {
   const { t } = useTranslation();
@@ -10,8 +14,8 @@ export function HistoryList() {
     <QueryList
       query={loansApi.useLoanHistoryInfiniteQuery()}
       rowsOf={resultsOf}
-      keyOf={({ id }) => id}
-      renderRow={(loan) => <LoanCard loan={loan} />}
+      keyOf={keyOf}
+      renderRow={renderRow}
       empty={{ icon: "history", title: t("loans.noHistory"), text: t("loans.noHistoryText") }}
     />
   );

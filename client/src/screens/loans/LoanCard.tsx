@@ -7,24 +7,21 @@ import { TitleCard } from "../item/TitleCard";
 import { LoanActions } from "./LoanActions";
 import { useLoanChips } from "./useLoanChips";
 
+/** An open loan, with its buttons. */
 export function LoanCard({ loan }: { loan: Loan }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
   const chipsOf = useLoanChips();
-  const { id, borrowedAt, dueAt, returnedAt } = loan;
+  const { id, dueAt } = loan;
   return (
     <TitleCard
       of={loan}
       chips={chipsOf(loan)}
       onPress={() => navigate("Loan", { id })}
-      footer={!returnedAt && <LoanActions key={id} loan={loan} />}
+      footer={<LoanActions key={id} loan={loan} />}
     >
-      <AppText>
-        {returnedAt
-          ? `${format.date(borrowedAt)} – ${format.date(returnedAt)}`
-          : t("loans.due", { when: format.dateTime(dueAt) })}
-      </AppText>
+      <AppText>{t("loans.due", { when: format.dateTime(dueAt) })}</AppText>
     </TitleCard>
   );
 }

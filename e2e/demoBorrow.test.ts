@@ -45,3 +45,20 @@ test("a newcomer anywhere borrows in the demo, through the real location check",
   await see(page, "Copies");
   await inspect(page, "demo-item");
 });
+
+test("the demo can be tried by someone who gives no position", async () => {
+  const demo = await startDemo();
+  const patron = await demo.patron();
+  const page = await openApp(demo, { as: patron, ...BLANK_CAMERA });
+
+  // The second time, the library has its position already.
+  for (const loans of [1, 2]) {
+    await page.goto("/borrow");
+    await button(page, "Pretend I am there").waitFor();
+    if (loans === 1) await inspect(page, "demo-pretend");
+    await button(page, "Pretend I am there").click();
+    await button(page, "Use this label").click();
+    await button(page, "Done").click();
+    expect(await patron.loans()).toHaveLength(loans);
+  }
+});

@@ -1,3 +1,4 @@
+import type { Position } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Button } from "../../components/buttons/Button";
@@ -10,16 +11,18 @@ import { useAppNavigation } from "../../routes/navigation";
 import { useColours } from "../../theme/useColours";
 import { bearingOf, isPlaced } from "./bearing";
 import { DemoMove } from "./DemoMove";
+import { DemoPretend } from "./DemoPretend";
 import type { Whereabouts } from "./useWhereabouts";
 
 interface Props {
   whereabouts: Whereabouts;
   demo: boolean;
   onRetry: () => void;
+  onPretend: (position: Position) => void;
 }
 
 /** One line while all is well, and advice when it is not. */
-export function LocationStatus({ whereabouts: { state, fix }, demo, onRetry }: Props) {
+export function LocationStatus({ whereabouts: { state, fix }, demo, onRetry, onPretend }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { ink } = useColours();
@@ -69,6 +72,7 @@ export function LocationStatus({ whereabouts: { state, fix }, demo, onRetry }: P
   }
   return (
     <>
+      {demo && <DemoPretend onPretend={onPretend} />}
       <PermissionAdvice
         icon="location-off"
         title={t(`borrow.location.${state}.title`)}

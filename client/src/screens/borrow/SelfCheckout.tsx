@@ -6,6 +6,7 @@ import { Screen } from "../../components/frames/Screen";
 import { ActionMessage } from "../../components/status/ActionMessage";
 import { AppText } from "../../components/text/AppText";
 import { Scanner } from "../../device/camera/Scanner";
+import { useDemo } from "../../hooks/useDemo";
 import { useSettings } from "../../hooks/useHome";
 import { useAppNavigation, useParams } from "../../routes/navigation";
 import { loansApi } from "../../services/loans";
@@ -16,7 +17,6 @@ import { LimitWarning } from "./LimitWarning";
 import { LocationStatus } from "./LocationStatus";
 import { Receipt } from "./Receipt";
 import { useCheckout } from "./useCheckout";
-import { useDemo } from "./useDemo";
 import { useWhereabouts } from "./useWhereabouts";
 
 /** In these states no scan could succeed. While asking, the camera's question waits its turn. */
@@ -32,7 +32,7 @@ export function SelfCheckout() {
   ).currentData;
   const demo = useDemo();
   const placed = isPlaced(useSettings());
-  const { whereabouts, locate } = useWhereabouts();
+  const { whereabouts, locate, pretend } = useWhereabouts();
   const [barcode, setBarcode] = useState("");
   const [receipt, setReceipt] = useState<Loan>();
   const checkout = useCheckout({
@@ -65,7 +65,12 @@ export function SelfCheckout() {
           {item.title}
         </AppText>
       )}
-      <LocationStatus whereabouts={whereabouts} demo={demo} onRetry={tryAgain} />
+      <LocationStatus
+        whereabouts={whereabouts}
+        demo={demo}
+        onRetry={tryAgain}
+        onPretend={pretend}
+      />
       {placed && !NO_SCANNING.includes(whereabouts.state) && (
         <>
           <Scanner

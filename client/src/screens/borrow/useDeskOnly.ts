@@ -1,10 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { locationObstacle } from "../../device/location";
+import { useDemo } from "../../hooks/useDemo";
 import { useHome } from "../../hooks/useHome";
 import { useOnResume } from "../../hooks/useOnResume";
 import { isPlaced } from "./bearing";
-import { useDemo } from "./useDemo";
 
 export type DeskReason = "self_checkout_off" | "not_verified";
 

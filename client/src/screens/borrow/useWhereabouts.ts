@@ -1,3 +1,4 @@
+import type { Position } from "@library-patron/contract";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { locationObstacle, takeFix, type Fix, type LocationProblem } from "../../device/location";
 import { useOnResume } from "../../hooks/useOnResume";
@@ -10,10 +11,12 @@ export type Whereabouts =
 export function useWhereabouts() {
   const [whereabouts, setWhereabouts] = useState<Whereabouts>({ state: "asking" });
   const underWay = useRef<Promise<Fix | undefined>>(undefined);
+  const pretended = useRef<Fix>(undefined);
 
   const locate = useCallback((ask = true) => {
     async function look() {
-      const obstacle = await locationObstacle({ ask });
+      const obstacle = await locationObstacle({ ask: ask && !pretended.current });
+      if (pretended.current) return pretended.current;
       setWhereabouts({ state: obstacle ?? "locating" });
       if (obstacle) return undefined;
       const fix = await takeFix();
@@ -24,7 +27,13 @@ export function useWhereabouts() {
     return (underWay.current ??= look().finally(() => (underWay.current = undefined)));
   }, []);
 
+  /** For the demo: from now on, this is where the phone is. */
+  function pretend({ latitude, longitude }: Position) {
+    pretended.current = { latitude, longitude, accuracy: 0 };
+    setWhereabouts({ state: "located", fix: pretended.current });
+  }
+
   useEffect(() => void locate(), [locate]);
   useOnResume(() => void locate(false));
-  return { whereabouts, locate };
+  return { whereabouts, locate, pretend };
 }

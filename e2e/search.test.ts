@@ -64,6 +64,11 @@ test("search follows typing, filters, further pages and a scanned ISBN", async (
   await inspect(page, "search-none");
   await button(page, /^Clear/).click();
   await gone(page, "No results");
+
+  await field(page, "Search the catalogue").fill("9780306406157");
+  await button(page, "Request from another library").click();
+  expect(await field(page, /^ISBN/).inputValue()).toBe("9780306406157");
+  expect(await field(page, "Title").inputValue()).toBe("");
 });
 
 test("a result opens online, or lists its many copies a part at a time", async () => {

@@ -41,7 +41,11 @@ function findFaults(wholeWords: boolean): string[] {
           const range = new Range();
           range.setStart(node, index);
           range.setEnd(node, index + word.length);
-          return [...range.getClientRects()].filter(({ width }) => width > 0).length > 1;
+          return (
+            new Set(
+              [...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top),
+            ).size > 1
+          );
         }),
     );
 

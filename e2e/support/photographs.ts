@@ -14,7 +14,7 @@ const heightOutOfView = (page: Page) =>
   page.evaluate(() =>
     Math.max(
       0,
-      ...[...document.querySelectorAll("div")]
+      ...[...(document.querySelector("[aria-modal]") ?? document).querySelectorAll("div")]
         .filter((each) => each.checkVisibility({ visibilityProperty: true }))
         .filter((each) => /auto|scroll/.test(getComputedStyle(each).overflowY))
         .map((each) => each.scrollHeight - each.clientHeight),

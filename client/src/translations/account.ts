@@ -59,7 +59,7 @@ export const en = {
 };
 
 export const de: typeof en = {
-  tagline: "Ihre Universitätsbibliothek für unterwegs",
+  tagline: "Ihre Universitäts\u00adbibliothek für unterwegs",
   waysIn: "Anmelden oder registrieren",
   signIn: "Anmelden",
   register: "Registrieren",
@@ -79,7 +79,7 @@ export const de: typeof en = {
   backToSignIn: "Zurück zur Anmeldung",
   sessionEnded: "Ihre Sitzung ist beendet. Bitte melden Sie sich erneut an.",
   tryDemo: "Demo ausprobieren",
-  demoRoles: { patron: "Nutzerkonto", staff: "Bibliothekspersonal" },
+  demoRoles: { patron: "Nutzerkonto", staff: "Bibliotheks\u00adpersonal" },
   welcome: "Willkommen",
   completeHelp: "Sagen Sie der Bibliothek, wer Sie sind, und schon können Sie ausleihen.",
   saveAndContinue: "Speichern und weiter",

@@ -53,7 +53,7 @@ export const de: typeof en = {
   scanToBorrow: "Scannen und ausleihen",
   scanHint: "Das Bibliotheksetikett scannen, nicht die ISBN",
   barcode: "Barcode",
-  typeIt: "Oder hier eintippen",
+  typeIt: "Oder eintippen",
   atTheDesk: "An der Theke ausleihen",
   deskReasons: {
     denied: "Die Selbstausleihe braucht Ihren Standort.",
@@ -66,7 +66,7 @@ export const de: typeof en = {
   otherTitleText: "Dieses Etikett gehört zu „{{title}}“.",
   borrowOther: "Ausleihen",
   receipt: "Ausgeliehen",
-  yours: "Zum Mitnehmen",
+  yours: "Verbucht",
   scanAnother: "Weiteres scannen",
   location: {
     checking: "Wir prüfen, ob Sie in der Bibliothek sind …",

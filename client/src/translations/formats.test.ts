@@ -31,6 +31,10 @@ it("repeats the day in a span only across midnight", () => {
   expect(berlin.span("2027-01-27T22:00:00Z", "2027-01-27T23:30:00Z")).toMatch(/28 Jan, 00:30$/);
 });
 
+it("keeps a German day and its month on one line", () => {
+  expect(formatsIn("UTC", "de").day("2027-01-08")).toBe("Fr., 8.\u00a0Jan.");
+});
+
 it("writes money in the user's language", () => {
   expect(berlin.money(123_450)).toBe("€1,234.50");
   expect(formatsIn("UTC", "de").money(70)).toMatch(/^0,70\s€$/);

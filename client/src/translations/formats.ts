@@ -30,9 +30,10 @@ const isCalendarDate = (when: When): when is string =>
 export function createFormats({ language, timeZone, currency, thisYear }: FormatSettings) {
   const locale = language === "de" ? "de-DE" : "en-GB";
   const custom = (when: When, options: Intl.DateTimeFormatOptions) =>
-    formatter(locale, { ...options, timeZone: isCalendarDate(when) ? "UTC" : timeZone }).format(
-      new Date(when),
-    );
+    formatter(locale, { ...options, timeZone: isCalendarDate(when) ? "UTC" : timeZone })
+      .format(new Date(when))
+      // German writes "8. Jan.", which reads as the end of a sentence where a line breaks in it.
+      .replace(/(\d\.) /, "$1\u00a0");
 
   const isoDate = (when: When) =>
     isCalendarDate(when) ? when : dateIn(new Date(when).getTime(), timeZone);

@@ -26,7 +26,7 @@ export const de: typeof en = {
   study: "Studium und Forschung",
   help: "Hilfe",
   rows: {
-    LibraryCard: "Bibliotheksausweis",
+    LibraryCard: "Bibliotheks\u00adausweis",
     Notices: "Mitteilungen",
     Rooms: "Räume",
     Pcs: "PCs",
@@ -36,7 +36,7 @@ export const de: typeof en = {
     EResources: "E-Ressourcen",
     Requests: "Anfragen",
     Support: "Beratung",
-    Events: "Veranstaltungen",
+    Events: "Veran\u00adstaltungen",
     Contact: "Kontakt",
     Licences: "Lizenzen",
   },

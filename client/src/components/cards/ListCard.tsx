@@ -68,7 +68,7 @@ export function ListCard({
           <Pressable
             role="button"
             onPress={() => onPress()}
-            className="flex-row items-center gap-3 rounded-xl p-4 pr-2 active:bg-ink/10"
+            className={`flex-row items-center gap-3 rounded-xl p-4 active:bg-ink/10 ${cramped ? "" : "pr-2"}`}
           >
             {summary}
             {!cramped && <Icon name="chevron-right" colour="ink-muted" />}

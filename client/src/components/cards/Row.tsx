@@ -54,11 +54,11 @@ export function Row({
       className={`${LAYOUT} active:bg-ink/10 ${disabled ? "opacity-40" : "opacity-100"}`}
     >
       {content}
-      <Icon
-        name={external ? "open-in-new" : "chevron-right"}
-        size={external ? 20 : 24}
-        colour="ink-muted"
-      />
+      {external ? (
+        <Icon name="open-in-new" size={20} colour="ink-muted" />
+      ) : (
+        !cramped && <Icon name="chevron-right" colour="ink-muted" />
+      )}
     </Pressable>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useCramped } from "../../hooks/useCramped";
 import { IconButton } from "../buttons/IconButton";
 import { InputBox, type InputBoxProps } from "./InputBox";
 
@@ -11,12 +12,13 @@ interface Props extends InputBoxProps {
 
 export function SearchField({ label, trailing, ...input }: Props) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      icon="search"
+      icon={cramped ? undefined : "search"}
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, onBack, right, width }: Props) {
           variant={onBack ? "title" : "subheading"}
           level={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.4}
           className="flex-1"
         >
           {title}

@@ -59,7 +59,7 @@ export function Scanner({ onScan, paused = false, hint, reads = "label" }: Scann
     <View
       role="group"
       aria-label={t("scanner.viewfinder")}
-      className="h-60 overflow-hidden rounded-xl bg-black"
+      className="overflow-hidden rounded-xl bg-black"
     >
       {camera.state === "ready" && focused && (
         <CameraView
@@ -72,7 +72,7 @@ export function Scanner({ onScan, paused = false, hint, reads = "label" }: Scann
         />
       )}
       <View
-        className={`flex-1 items-center justify-center ${paused ? "bg-black/60" : "bg-black/20"}`}
+        className={`h-48 items-center justify-center ${paused ? "bg-black/60" : "bg-black/20"}`}
       >
         <View className="h-32 w-4/5 max-w-sm justify-center rounded-xl border-2 border-white px-3">
           {camera.state === "starting" ? (

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { confirm } from "../../components/overlays/confirm";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { showToast } from "../../components/overlays/toast";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
@@ -20,27 +19,22 @@ export function DeleteAccountButton() {
       showToast(t("account.deleted"));
     },
   });
-
-  async function ask() {
-    const balance =
-      printBalance > 0
-        ? ` ${t("account.deleteBalance", { amount: format.money(printBalance) })}`
-        : "";
-    const question = {
-      title: t("account.deleteTitle"),
-      message: t("account.deleteMessage") + balance,
-      confirmLabel: t("common.delete"),
-    };
-    if (await confirm(question)) await remove.run();
-  }
-
+  const balance =
+    printBalance > 0
+      ? ` ${t("account.deleteBalance", { amount: format.money(printBalance) })}`
+      : "";
   return (
-    <Button
+    <ConfirmButton
       variant="quiet"
       icon="delete-outline"
       label={t("account.delete")}
       action={remove}
-      onPress={ask}
+      question={{
+        title: t("account.deleteTitle"),
+        message: t("account.deleteMessage") + balance,
+        confirmLabel: t("common.delete"),
+      }}
+      onConfirm={() => remove.run()}
     />
   );
 }

@@ -18,7 +18,7 @@ export function BarcodeEntry({ value, onChange, action, onSubmit }: Props) {
   const submit = () => typed && !action.disabled && onSubmit(typed);
   return (
     <View className="flex-row flex-wrap items-end gap-2">
-      <View className="min-w-40 flex-1">
+      <View className="grow-[99] basis-40">
         <TextField
           label={t("borrow.barcode")}
           placeholder={t("borrow.typeIt")}
@@ -33,7 +33,7 @@ export function BarcodeEntry({ value, onChange, action, onSubmit }: Props) {
       </View>
       <Button
         label={t("borrow.borrow")}
-        className="py-3"
+        className="min-h-[52px] grow"
         action={action}
         disabled={!typed}
         onPress={submit}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { ModalCard } from "../../components/overlays/ModalCard";
-import { AppText } from "../../components/text/AppText";
+import { Remarks } from "../../components/text/Remarks";
 import { useHome } from "../../hooks/useHome";
 import { TitleHeading } from "../item/TitleHeading";
 import { Deadline } from "../loans/Deadline";
@@ -22,10 +22,12 @@ export function Receipt({ loan, onScanAnother, onDone }: Props) {
       <TitleHeading of={loan} chips={[{ label: t("borrow.yours"), tone: "good", icon: "check" }]} />
       <Card>
         <Deadline label={t("loans.dueLabel")} at={loan.dueAt} />
-        <AppText variant="small" tone="muted">
-          {t("loans.renewalsLeft", { count: loan.renewal.left })} ·{" "}
-          {t("loans.count", { number: loans.length, limit: settings.maxLoans })}
-        </AppText>
+        <Remarks
+          texts={[
+            t("loans.renewalsLeft", { count: loan.renewal.left }),
+            t("loans.count", { number: loans.length, limit: settings.maxLoans }),
+          ]}
+        />
       </Card>
       <Button icon="qr-code-scanner" label={t("borrow.scanAnother")} onPress={onScanAnother} />
       <Button variant="outlined" label={t("common.done")} onPress={onDone} />

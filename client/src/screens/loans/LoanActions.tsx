@@ -1,7 +1,7 @@
 import type { Loan } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
 import { ButtonRow } from "../../components/buttons/ButtonRow";
-import { AppText } from "../../components/text/AppText";
+import { Remarks } from "../../components/text/Remarks";
 import { RenewButton } from "./RenewButton";
 import { ReturnButton } from "./ReturnButton";
 import { useRenewalPreview } from "./useRenewalPreview";
@@ -12,9 +12,9 @@ export function LoanActions({ loan }: { loan: Loan }) {
   const previewOf = useRenewalPreview();
   return (
     <>
-      <AppText variant="small" tone="muted">
-        {loan.status === "return_pending" ? t("loans.yoursUntilScanned") : previewOf(loan)}
-      </AppText>
+      <Remarks
+        texts={loan.status === "return_pending" ? [t("loans.yoursUntilScanned")] : previewOf(loan)}
+      />
       <ButtonRow>
         <RenewButton loan={loan} />
         <ReturnButton loan={loan} />

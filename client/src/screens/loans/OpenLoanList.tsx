@@ -26,14 +26,15 @@ export function OpenLoanList() {
       empty={{ icon: "library-books", title: t("loans.empty"), action: useSearchAction() }}
       header={
         loans.length > 0 && (
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <AppText tone="muted">
+          <View className="flex-row flex-wrap items-center gap-2">
+            <AppText tone="muted" className="shrink grow-[99]">
               {t("loans.count", { number: loans.length, limit: settings.maxLoans })}
             </AppText>
             {loans.length > 1 && (
               <Button
                 variant="outlined"
                 icon="done-all"
+                className="grow"
                 label={t("loans.renewAll")}
                 disabled={offline}
                 onPress={() => navigate("RenewAll")}

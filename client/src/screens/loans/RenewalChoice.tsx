@@ -56,7 +56,10 @@ export function RenewalChoice({ action, onRenew }: Props) {
           <CheckRow
             key={loan.id}
             label={loan.title}
-            detail={`${t("loans.due", { when: format.dateTime(loan.dueAt) })}\n${previewOf(loan)}`}
+            detail={[
+              t("loans.due", { when: format.dateTime(loan.dueAt) }),
+              ...previewOf(loan),
+            ].join("\n")}
             value={isChosen(loan)}
             disabled={action.busy}
             onChange={(value) => setTicked({ ...ticked, [loan.id]: value })}

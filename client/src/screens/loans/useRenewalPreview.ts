@@ -5,14 +5,13 @@ import { useSettings } from "../../hooks/useHome";
 import { useNow } from "../../hooks/useNow";
 import { dueIfRenewed } from "./loanTimes";
 
-/** One line on what renewing would do: the renewals left, and the new date or the obstacle. */
-export function useRenewalPreview(): (loan: Loan) => string {
+/** What renewing would do: the renewals left, and the new date or the obstacle. */
+export function useRenewalPreview(): (loan: Loan) => string[] {
   const { t } = useTranslation();
   const when = useFormat().dateTime(dueIfRenewed(useNow(), useSettings()));
   return ({ renewal: { left, refusal } }) => {
-    if (refusal === "renewal_limit") return t("loans.cannotRenew.renewal_limit");
+    if (refusal === "renewal_limit") return [t("loans.cannotRenew.renewal_limit")];
     const outcome = refusal ? t(`loans.cannotRenew.${refusal}`) : t("loans.renewsTo", { when });
-    // Where the line is too long, it breaks between its halves.
-    return `${outcome} · ${t("loans.renewalsLeft", { count: left }).replaceAll(" ", "\u00a0")}`;
+    return [outcome, t("loans.renewalsLeft", { count: left })];
   };
 }

@@ -1,7 +1,6 @@
 import type { Reservation } from "@library-patron/contract";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/buttons/Button";
-import { confirm } from "../../components/overlays/confirm";
+import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { showToast } from "../../components/overlays/toast";
 import { useAction } from "../../hooks/useAction";
 import { keepReservation, loansApi } from "../../services/loans";
@@ -16,25 +15,18 @@ export function CancelButton({ reservation: { id, title, status } }: { reservati
       showToast(t("reservations.cancelled"));
     },
   });
-
-  async function askThenCancel() {
-    const sure = await confirm({
-      title: t("reservations.cancelQuestion"),
-      message: t(status === "ready" ? "reservations.cancelReady" : "reservations.cancelWaiting", {
-        title,
-      }),
-      confirmLabel: t("reservations.cancel"),
-      cancelLabel: t("reservations.keep"),
-    });
-    if (sure) await cancel.run({ params: { id } });
-  }
-
   return (
-    <Button
-      variant="outlined"
+    <ConfirmButton
       label={t("reservations.cancel")}
       action={cancel}
-      onPress={askThenCancel}
+      question={{
+        title: t("reservations.cancelQuestion"),
+        message: t(status === "ready" ? "reservations.cancelReady" : "reservations.cancelWaiting", {
+          title,
+        }),
+        cancelLabel: t("reservations.keep"),
+      }}
+      onConfirm={() => cancel.run({ params: { id } })}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Card } from "../../components/cards/Card";
 import { Chip, type ChipProps } from "../../components/status/Chip";
 import { AppText } from "../../components/text/AppText";
 import { joined, nameOf } from "../../components/text/wording";
+import { useTextScale } from "../../device/textScale";
 import { useAppNavigation } from "../../routes/navigation";
 import { RecordLink } from "./RecordLink";
 
@@ -21,16 +22,17 @@ interface Props {
   children?: ReactNode;
 }
 
-const CELL = "shrink grow basis-48";
+const CELL_WIDTH = 192;
 
 /** A copy in one of the desk's lists. Its cells line up like a table's where there is room. */
 export function DeskCard({ title, barcode, detail, patron, note, actions, ...rest }: Props) {
   const navigation = useAppNavigation();
+  const cell = { flexBasis: CELL_WIDTH * useTextScale(), flexGrow: 1, flexShrink: 1 };
   const chips = rest.chips?.filter((chip) => !!chip) ?? [];
   return (
     <Card role="group" aria-label={title}>
       <View className="flex-row flex-wrap items-center gap-x-6 gap-y-2">
-        <View className={CELL}>
+        <View style={cell}>
           <RecordLink
             icon="menu-book"
             label={title}
@@ -39,7 +41,7 @@ export function DeskCard({ title, barcode, detail, patron, note, actions, ...res
           />
         </View>
         {patron && (
-          <View className={CELL}>
+          <View style={cell}>
             <RecordLink
               icon="person"
               label={nameOf(patron)}
@@ -48,7 +50,7 @@ export function DeskCard({ title, barcode, detail, patron, note, actions, ...res
             />
           </View>
         )}
-        <View className={`gap-1 ${CELL}`}>
+        <View className="gap-1" style={cell}>
           <View className="flex-row flex-wrap gap-2">
             {chips.map((chip) => (
               <Chip key={chip.label} {...chip} />

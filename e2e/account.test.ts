@@ -137,3 +137,11 @@ test("the library card shows with the server out of reach", async () => {
   await page.getByRole("img", { name: `Barcode ${patron.user.cardBarcode}` }).waitFor();
   await inspect(page, "account-card");
 });
+
+test("text follows the browser's font size, and margins do not", async () => {
+  const library = await startLibrary();
+  const page = await openApp(library, { as: await library.patron(), path: "/card", textScale: 2 });
+  const name = page.getByText("Student", { exact: true });
+  expect(await name.evaluate((text) => getComputedStyle(text).fontSize)).toBe("32px");
+  expect((await name.boundingBox())?.x).toBe(32);
+});

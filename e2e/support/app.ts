@@ -41,10 +41,7 @@ export async function openApp({ url }: { url: string }, options: AppOptions = {}
   if (as && language) await as.call(accountCalls.change, { body: { language } });
 
   const faults: string[] = [];
-  const browser = await launchChromium([
-    ...flags,
-    `--blink-settings=defaultFontSize=${16 * textScale}`,
-  ]);
+  const browser = await launchChromium(flags);
   onTestFinished(async ({ task }) => {
     if (task.result?.state === "fail" && !page.isClosed())
       console.error(`${page.url()} showed:\n${await page.locator("body").ariaSnapshot()}`);
@@ -81,6 +78,11 @@ export async function openApp({ url }: { url: string }, options: AppOptions = {}
   page.on("console", (message) => {
     if (message.text().includes("Content Security Policy")) faults.push(message.text());
   });
+  if (textScale !== 1) {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send("Page.enable");
+    await devtools.send("Page.setFontSizes", { fontSizes: { standard: 16 * textScale } });
+  }
   trackCalls(page);
   await page.goto(path);
   return page;

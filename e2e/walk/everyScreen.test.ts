@@ -4,6 +4,7 @@ import ts from "typescript";
 import { expect, test } from "vitest";
 import { PATRON_STOPS } from "./patronStops";
 import { SERVICE_STOPS } from "./serviceStops";
+import { STAFF_STOPS } from "./staffStops";
 
 const ROUTES = join(import.meta.dirname, "../../client/src/routes");
 
@@ -27,6 +28,6 @@ test("the walk stops at every screen that the routes declare", () => {
     .filter((file) => file.endsWith(".ts"))
     .flatMap(routesIn)
     .filter((name) => name !== "Tabs");
-  const walked = Object.keys({ ...PATRON_STOPS, ...SERVICE_STOPS });
+  const walked = Object.keys({ ...PATRON_STOPS, ...SERVICE_STOPS, ...STAFF_STOPS });
   expect(walked.sort()).toEqual(declared.sort());
 });

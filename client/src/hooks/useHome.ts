@@ -3,7 +3,7 @@ import { createContext, use } from "react";
 import type { Query } from "../components/frames/query";
 import { homeApi } from "../services/home";
 
-export interface HomeSnapshot {
+interface HomeSnapshot {
   home: Home;
   /** When it arrived, by the phone's clock. */
   receivedAt: number;

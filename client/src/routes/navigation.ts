@@ -21,7 +21,7 @@ export type RootParams = TopicParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 };
 
-export type AppNavigation = StackNavigationProp<RootParams>;
+type AppNavigation = StackNavigationProp<RootParams>;
 
 /** `navigate("Item", { id })` from anywhere; `popTo("Tabs", { screen: "Search" })` for a tab. */
 export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();

@@ -35,5 +35,3 @@ export async function scriptedServer() {
     },
   });
 }
-
-export type ScriptedServer = Awaited<ReturnType<typeof scriptedServer>>;

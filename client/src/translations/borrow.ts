@@ -51,7 +51,7 @@ export const en = {
 export const de: typeof en = {
   borrow: "Ausleihen",
   scanToBorrow: "Scannen und ausleihen",
-  scanHint: "Das Bibliotheksetikett scannen, nicht die ISBN",
+  scanHint: "Unser Etikett scannen, nicht die ISBN",
   barcode: "Barcode",
   typeIt: "Oder eintippen",
   atTheDesk: "An der Theke ausleihen",

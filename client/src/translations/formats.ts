@@ -3,7 +3,7 @@ import { atWallTime, dateIn, toIso } from "@library-patron/contract";
 /** Epoch milliseconds, an ISO instant, or a calendar date as `YYYY-MM-DD`. */
 export type When = number | string;
 
-export interface FormatSettings {
+interface FormatSettings {
   language: string;
   timeZone: string;
   currency: string;

@@ -36,7 +36,7 @@ export const de: typeof en = {
     EResources: "E-Ressourcen",
     Requests: "Anfragen",
     Support: "Beratung",
-    Events: "Veran\u00adstaltungen",
+    Events: "Veranstal\u00adtungen",
     Contact: "Kontakt",
     Licences: "Lizenzen",
   },

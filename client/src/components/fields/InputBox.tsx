@@ -35,7 +35,7 @@ export function InputBox({ icon, trailing, onFocus, onBlur, ...input }: InputBox
           setFocused(false);
           onBlur?.(event);
         }}
-        className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? "min-h-28" : "min-h-12"}`}
+        className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:text-ellipsis web:outline-none ${input.multiline ? "min-h-28" : "min-h-12"}`}
       />
       {trailing}
     </View>

@@ -39,14 +39,14 @@ export function Stepper({
       <AppText bold variant={stacked ? "small" : "body"} className="shrink">
         {label}
       </AppText>
-      <View className={`flex-row items-center ${useFieldBox(false)}`}>
+      <View className={`max-w-full flex-row items-center ${useFieldBox(false)}`}>
         <IconButton
           icon="remove"
           label={t("fields.decrease", { label })}
           disabled={disabled || value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <AppText variant="label" aria-live="polite" className="min-w-10 text-center">
+        <AppText variant="label" aria-live="polite" className="min-w-10 shrink text-center">
           {text ?? value}
         </AppText>
         <IconButton

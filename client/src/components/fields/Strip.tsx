@@ -1,19 +1,21 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { Toggle } from "../buttons/Toggle";
 import { AppText } from "../text/AppText";
 import type { ChoiceProps } from "./option";
 
-/** So few cells wrap where they do not fit, since nobody would look for one out of sight. */
-const FEW = 3;
 const MAX_SCALE = 1.4;
 /** How much of the cell before the selected one stays in view. */
 const PEEK = 40;
 
-/** Equal cells side by side, one selected: tabs, days or floors. Many of them scroll. */
+/**
+ * Equal cells side by side, one selected. Tabs and floors wrap where they do not fit, since nobody
+ * looks for one out of sight. A series with second lines, such as days, stays in line and scrolls.
+ */
 export function Strip<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>) {
   const scroller = useRef<ScrollView>(null);
-  const few = options.length <= FEW;
+  const wraps = !options.some(({ detail }) => detail);
+  const [opensAt] = useState(value);
   const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - PEEK), animated: false });
 
@@ -21,7 +23,7 @@ export function Strip<Value>({ label, options, value, onChange, disabled }: Choi
     <View
       role="tablist"
       aria-label={label}
-      className={`grow flex-row p-1 ${few ? "flex-wrap" : ""}`}
+      className={`grow flex-row p-1 ${wraps ? "flex-wrap" : ""}`}
     >
       {options.map((option) => {
         const on = option.value === value;
@@ -37,7 +39,7 @@ export function Strip<Value>({ label, options, value, onChange, disabled }: Choi
             on={on}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            onLayout={on ? reveal : undefined}
+            onLayout={option.value === opensAt ? reveal : undefined}
             style={{ minWidth: `${Math.floor(80 / options.length)}%` }}
             className={`min-h-12 max-w-full grow items-center justify-center rounded-lg px-2 py-1 active:opacity-70 ${on ? "bg-ink" : ""}`}
           >
@@ -52,7 +54,7 @@ export function Strip<Value>({ label, options, value, onChange, disabled }: Choi
   );
   return (
     <View className="overflow-hidden rounded-xl bg-card">
-      {few ? (
+      {wraps ? (
         cells
       ) : (
         <ScrollView

@@ -21,7 +21,7 @@ export function ScreenHeader({ title, onBack, right, width }: Props) {
       className="bg-page"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className={`min-h-14 flex-row items-center gap-1 ${column(width)}`}>
+      <View className={`min-h-14 flex-row items-center gap-1 py-1 ${column(width)}`}>
         {onBack && (
           <View className="-ml-3">
             <IconButton icon="arrow-back" label={t("common.back")} onPress={onBack} />

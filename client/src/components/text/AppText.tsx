@@ -25,7 +25,7 @@ const TONES = {
   "on-chip": "text-on-chip",
 };
 
-export type TextTone = keyof typeof TONES;
+type TextTone = keyof typeof TONES;
 
 interface Props extends TextProps {
   variant?: TypeVariant;

@@ -1,7 +1,7 @@
 import { metresBetween, type Position, type Settings } from "@library-patron/contract";
 import type { Fix } from "../../device/location";
 
-export interface Bearing {
+interface Bearing {
   /** `unsure` is outside by less than the reading's own error. It changes only the advice. */
   verdict: "inside" | "unsure" | "outside";
   metres: number;

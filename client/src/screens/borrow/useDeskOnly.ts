@@ -6,7 +6,7 @@ import { useHome } from "../../hooks/useHome";
 import { useOnResume } from "../../hooks/useOnResume";
 import { isPlaced } from "./bearing";
 
-export type DeskReason = "self_checkout_off" | "not_verified";
+type DeskReason = "self_checkout_off" | "not_verified";
 
 /** Why the library does not offer this patron self-checkout, if it does not. */
 export function useDeskOnly(): DeskReason | undefined {

@@ -1,5 +1,5 @@
 import { cleanIsbn } from "@library-patron/contract";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -24,7 +24,10 @@ export function SearchScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const [text, setText] = useState(useParams<"Search">()?.q ?? "");
+  const linked = useParams<"Search">()?.q;
+  const [text, setText] = useState(linked ?? "");
+  // A link may arrive while the tab is mounted already.
+  useEffect(() => setText((typed) => linked ?? typed), [linked]);
   const [filters, setFilters] = useState<Filters>({});
   const [modal, setModal] = useState<"filters" | "scanner">();
   const q = useDebounced(text.trim());

@@ -65,7 +65,7 @@ it("follows a pinch and a drag, and taps what then lies under the finger", async
 
   await perform("plan-drag", { state: State.BEGAN }, { translationX: 0 }, { translationX: 50 });
   expect(sheet().left).toBeCloseTo(-150);
-  await perform("plan-tap", { x: 150, y: 100 });
+  await perform("plan-tap", { state: State.ACTIVE, x: 150, y: 100 });
   expect(onTap).toHaveBeenLastCalledWith({ x: 500, y: 500 }, pin);
 });
 

@@ -1,5 +1,5 @@
 import { DAY, loanCalls, settingsCalls } from "@library-patron/contract";
-import type { Page } from "playwright-core";
+import type { Page, Route } from "playwright-core";
 import { expect, test } from "vitest";
 import { button, card, gone, inspect, openApp, see, startLibrary, tab } from "./support";
 import { settle } from "./support/settling";
@@ -225,4 +225,38 @@ test("Home leads with what is overdue, ready and due soon, in German too", async
   const german = await openApp(library, { as: patron, language: "de" });
   await see(card(german, "Dune"), "Rückgabe angemeldet");
   await inspect(german, "home-german");
+});
+
+test("history goes on to its next page when its end was reached during a reload", async () => {
+  const catalogue = Array.from({ length: 55 }, (_, i) => ({
+    title: `Tome ${i}.`,
+    barcode: `T${i}`,
+  }));
+  const library = await startLibrary({ catalogue });
+  const patron = await library.patron();
+  for (const { barcode } of catalogue) {
+    await patron.borrow(barcode);
+    await library.staff.checkIn(barcode);
+    await library.advance(1000);
+  }
+  const page = await openApp(library, { as: patron, path: "/loans?tab=history" });
+  await button(page, "Tome 54.").click();
+
+  const reload = new Promise<Route>(
+    (hold) => void page.route("**/loans/history*", hold, { times: 1 }),
+  );
+  await see(page, "Times renewed");
+  await button(page, /^Back$/).click();
+  const held = await reload;
+  const scrollTo = (title: string) =>
+    expect
+      .poll(async () => {
+        await page.mouse.move(200, 400);
+        await page.mouse.wheel(0, 2000);
+        return card(page, title).isVisible();
+      })
+      .toBe(true);
+  await scrollTo("Tome 5.");
+  await held.continue();
+  await scrollTo("Tome 0.");
 });

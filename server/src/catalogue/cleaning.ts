@@ -26,7 +26,7 @@ export const shortList = (values: string[]) =>
 /** A spreadsheet took the value for a number and rounded it: 3.1234E+13. */
 export const isRounded = (value: string) => /^\d(?:[.,]\d+e\+?|e\+)\d+$/i.test(value);
 
-export const ROUNDED_ADVICE = "was rounded by a spreadsheet; export the column as text";
+const ROUNDED_ADVICE = "was rounded by a spreadsheet; export the column as text";
 
 export function usableBarcode(barcode: string, problems: Problem[]): boolean {
   const fault =

@@ -1,5 +1,6 @@
 import type { Library } from "../controllers/library";
 import { textIndexOf } from "../models/catalogue/engines";
+import { type BarcodeTally, betterPreset } from "./marc/layoutCheck";
 import { admit } from "./mirror/admit";
 import { FirstSeen } from "./mirror/FirstSeen";
 import { mirrorBatch } from "./mirror/mirrorBatch";
@@ -9,8 +10,9 @@ import { isUndecided, type Run } from "./mirror/run";
 import { lastSerialOf } from "./mirror/titles";
 import { fileStats, type ReadOptions } from "./openCatalogueFile";
 import { ImportRefusal, type Problem } from "./problems";
+import { rowsOf } from "./reading/prepare";
 import { readBatches, type Reading } from "./reading/readBatches";
-import { readInThread } from "./reading/readInThread";
+import { readInThreads } from "./reading/readInThreads";
 import { Report } from "./Report";
 
 export interface Progress {
@@ -36,7 +38,6 @@ async function startRun(library: Library, dryRun: boolean): Promise<Run> {
   const { db } = library.store;
   const lastSerial = await lastSerialOf(db);
   return {
-    library,
     pace: new Pace(library),
     dryRun,
     report: new Report(),
@@ -61,27 +62,37 @@ async function readThrough(
 ) {
   const isFirst = !reading.wanted;
   const note = (problem: Problem) => isFirst && run.report.note(problem);
-  const read = size < THREADED_FROM_BYTES ? readBatches : readInThread;
-  for await (const { records, oneRowPerCopy, bytesRead, problems } of read(reading)) {
-    onProgress?.({ step: isFirst ? "Reading" : "Matching", bytesRead, size });
-    const admitted = records.flatMap((record) => admit(run, record, oneRowPerCopy, note) ?? []);
-    for await (const portion of run.pace.portions(admitted)) {
-      await mirrorBatch(run, portion, !isFirst || run.lastOldSerial === 0);
+  const read = size < THREADED_FROM_BYTES ? readBatches : readInThreads;
+  const tallies: BarcodeTally[] = [];
+  async function* admitted() {
+    for await (const { records, oneRowPerCopy, bytesRead, barcodes } of read(reading)) {
+      onProgress?.({ step: isFirst ? "Reading" : "Matching", bytesRead, size });
+      if (barcodes) tallies.push(barcodes);
+      yield records.flatMap((record) => admit(run, record, oneRowPerCopy, note) ?? []);
     }
-    problems.forEach(note);
   }
+  const mayAdd = !isFirst || run.lastOldSerial === 0;
+  const portions = run.pace.portions(admitted(), rowsOf);
+  if (run.dryRun) for await (const portion of portions) await mirrorBatch(run, portion, mayAdd);
+  else await run.pace.forEach(portions, (portion) => mirrorBatch(run, portion, mayAdd));
+  const advice = betterPreset(tallies);
+  if (advice) note(advice);
 }
 
-async function compactIndex({ library, pace, report, lastSerial }: Run) {
+async function compactIndex({ pace, report, lastSerial }: Run) {
   const { added, changed, removed } = report.itemChanges;
   if (
     added + changed + removed <
     Math.max(LEAST_WORTH_COMPACTING, lastSerial * SHARE_WORTH_COMPACTING)
   )
     return;
-  const index = textIndexOf(library.store.engine);
   let isFirstStep = true;
-  while (await pace.write(({ db }) => index.compact(db, isFirstStep))) isFirstStep = false;
+  while (
+    await pace.write(({ db, engine }, company) =>
+      textIndexOf(engine).compact(db, company, isFirstStep),
+    )
+  )
+    isFirstStep = false;
 }
 
 /** Mirrors a catalogue export. Throws an `ImportRefusal` if the file as a whole is unfit. */

@@ -1,4 +1,5 @@
 import type { ItemFormat } from "@library-patron/contract";
+import type { BarcodeTally } from "./marc/layoutCheck";
 import type { Problem } from "./problems";
 
 export type ExportedStatus = "available" | "on_loan" | "missing";
@@ -47,6 +48,6 @@ export interface CatalogueFile {
   /** A CSV has a row for each copy, so a title that comes again is no surprise there. */
   oneRowPerCopy: boolean;
   entries(onBytesRead: (bytes: number) => void): AsyncIterable<Entry>;
-  /** What can be said only once every record has been read. */
-  closingProblems(): Problem[];
+  /** Of the MARC records read so far. */
+  barcodes?: BarcodeTally;
 }

@@ -83,6 +83,5 @@ export async function csvFile(start: string, readText: ReadText): Promise<Catalo
         yield { position, read };
       }
     },
-    closingProblems: () => [],
   };
 }

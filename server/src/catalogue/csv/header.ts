@@ -46,7 +46,7 @@ export const CSV_SYNTAX = {
 };
 
 const DELIMITERS = [",", ";", "\t", "|"];
-export const MAX_ROWS_ABOVE_HEADER = 50;
+const MAX_ROWS_ABOVE_HEADER = 50;
 
 function columnsOf(cells: string[]): Columns {
   const headings = cells.map((cell) => searchWords(cell).join(""));

@@ -1,8 +1,9 @@
 import { DamagedRecord, type Problem } from "../problems";
 import type { CatalogueFile, ExportedRecord } from "../records";
 import { describeMarc } from "./describe";
-import { copiesOf, countBarcodes, sourceIdOf } from "./holdings";
-import { HOLDINGS_PRESETS, type HoldingsLayout } from "./holdingsLayouts";
+import { copiesOf, sourceIdOf } from "./holdings";
+import type { HoldingsLayout } from "./holdingsLayouts";
+import { barcodeCounter } from "./layoutCheck";
 import { fieldOf, type MarcRecord } from "./marcRecord";
 
 function noTitle(record: MarcRecord): Problem {
@@ -10,36 +11,11 @@ function noTitle(record: MarcRecord): Problem {
   return { code: "no_title", message: `The record has no title in 245${unimarc}` };
 }
 
-export function exportedRecordOf(record: MarcRecord, layout: HoldingsLayout): ExportedRecord {
+function exportedRecordOf(record: MarcRecord, layout: HoldingsLayout): ExportedRecord {
   const problems: Problem[] = [];
   const description = describeMarc(record, sourceIdOf(record, layout), problems);
   if (!description) problems.push(noTitle(record));
   return { description, copies: copiesOf(record, layout, problems), problems };
-}
-
-const placeOf = ({ field, barcode }: HoldingsLayout) => `${field} $${barcode}`;
-
-/** Notices when another preset finds more barcodes in a file than the chosen layout does. */
-function layoutCheck(chosen: HoldingsLayout) {
-  const others = [...HOLDINGS_PRESETS].map(([name, layout]) => ({ name, layout, count: 0 }));
-  let found = 0;
-  return {
-    look(record: MarcRecord, copyCount: number) {
-      found += copyCount;
-      if (copyCount > 0) return;
-      for (const other of others) {
-        if (other.layout !== chosen) other.count += countBarcodes(record, other.layout);
-      }
-    },
-    problems(): Problem[] {
-      const best = others.reduce((a, b) => (b.count > a.count ? b : a));
-      if (best.count <= found) return [];
-      const message =
-        `The file has ${found || "no"} barcodes in ${placeOf(chosen)}, but ${best.count} in ` +
-        `${placeOf(best.layout)}: import it with --holdings ${best.name}`;
-      return [{ code: "holdings_not_found", message }];
-    },
-  };
 }
 
 /** MARC records of either syntax: `split` cuts the file into pieces, and `parse` reads one. */
@@ -48,12 +24,12 @@ export function marcFile<Piece>(
   parse: (piece: Piece) => MarcRecord,
   layout: HoldingsLayout,
 ): CatalogueFile {
-  const check = layoutCheck(layout);
+  const { tally, count } = barcodeCounter(layout);
   function read(piece: Piece): ExportedRecord {
     try {
       const record = parse(piece);
       const exported = exportedRecordOf(record, layout);
-      check.look(record, exported.copies.length);
+      count(record, exported.copies.length);
       return exported;
     } catch (error) {
       if (!(error instanceof DamagedRecord)) throw error;
@@ -68,6 +44,6 @@ export function marcFile<Piece>(
         yield { position: ++position, read: () => read(piece) };
       }
     },
-    closingProblems: check.problems,
+    barcodes: tally,
   };
 }

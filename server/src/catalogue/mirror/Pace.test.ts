@@ -1,4 +1,5 @@
 import { dirname } from "node:path";
+import { Readable } from "node:stream";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { systemClock } from "../../config/clock";
 import { openStore } from "../../models/openStore";
@@ -6,22 +7,37 @@ import { addTitle } from "../../testing/builders";
 import { fileWith } from "../testing/files";
 import { Pace } from "./Pace";
 
-it("takes small portions while another connection writes, and large ones when idle", async () => {
+function oneLibrary() {
   const data = dirname(fileWith(""));
-  const open = async () => {
+  vi.useFakeTimers({ toFake: ["performance"] });
+  onTestFinished(() => void vi.useRealTimers());
+  return async function connect() {
     const store = await openStore({ data });
     onTestFinished(() => store.close());
     return { store, clock: systemClock };
   };
-  const [importer, server] = [await open(), await open()];
-  vi.useFakeTimers({ toFake: ["performance"] });
-  onTestFinished(() => void vi.useRealTimers());
-  const pace = new Pace(importer);
+}
+
+const portionsOf = (pace: Pace, records: number) =>
+  pace.portions(Readable.from([Array.from({ length: records })]), () => 2);
+
+/** How many transactions it takes to write that many records, if each portion takes `ms`. */
+async function transactionsFor(pace: Pace, records: number, ms: number) {
+  const transactions = new Set<unknown>();
+  await pace.forEach(portionsOf(pace, records), async () => {
+    await pace.write(async ({ db }) => transactions.add(db));
+    vi.advanceTimersByTime(ms);
+  });
+  return transactions.size;
+}
+
+it("takes small portions while a server writes, and large ones when it is idle", async () => {
+  const connect = oneLibrary();
+  const [pace, server] = [new Pace(await connect()), await connect()];
   async function sizesAfter(ms: number) {
     vi.advanceTimersByTime(ms);
     const sizes: number[] = [];
-    const records = Array.from({ length: 300 }, () => ({ copies: ["one"] }));
-    for await (const portion of pace.portions(records)) sizes.push(portion.length);
+    for await (const portion of portionsOf(pace, 300)) sizes.push(portion.length);
     return sizes;
   }
 
@@ -29,4 +45,15 @@ it("takes small portions while another connection writes, and large ones when id
   await addTitle(server);
   expect(await sizesAfter(0)).toEqual([125, 125, 50]);
   expect(await sizesAfter(31_000)).toEqual([300]);
+});
+
+it("puts many portions into a transaction, but only until a server connects", async () => {
+  const connect = oneLibrary();
+  const pace = new Pace(await connect());
+  expect(await transactionsFor(pace, 3000, 10)).toBe(1);
+  expect(await transactionsFor(pace, 3000, 600)).toBe(5);
+
+  const server = await connect();
+  expect(await transactionsFor(pace, 3000, 10)).toBe(2);
+  await expect(addTitle(server)).resolves.toBeDefined();
 });

@@ -1,55 +1,100 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { inTransaction, type Library, type Scope } from "../../controllers/library";
-import { othersWrites, tuneForImport } from "../../models/catalogue/bulkWriting";
+import {
+  type Company,
+  isAlone,
+  othersWrites,
+  tuneForImport,
+} from "../../models/catalogue/bulkWriting";
+import type { Db } from "../../models/store";
+import { indexingNewTitles } from "./titles";
 
-/** Titles and copies in one transaction while the library is in use: some 15 ms of the lock. */
-const ROWS_WHILE_IN_USE = 250;
-const IN_USE_FOR_MS = 30_000;
-/** How long an import watches before it takes the library to be idle. */
+/** Rows in one portion. Beside a server each is a transaction, of about 15 ms or 0.1 s. */
+const ROWS: Record<Company, number> = { busy: 250, idle: 3000, none: 600 };
+/** With no server to keep waiting, portions share a transaction for this long. */
+const STRETCH_MS = 1200;
+const BUSY_FOR_MS = 30_000;
+/** How long an import watches a server before it takes it to be idle. */
 const WATCH_MS = 500;
 /** A waiting server looks every millisecond, so even this lets it in, and gets it noticed. */
 const LEAST_GAP_MS = 3;
 
-/** SQLite has one writer. An import goes at full speed until someone else writes, then gives way. */
+/** SQLite has one writer. An import goes as fast as its company allows, and gives way to a server. */
 export class Pace {
   private lastSeen?: number;
-  private inUseUntil = performance.now() + WATCH_MS;
+  private busyUntil = performance.now() + WATCH_MS;
   private lockFreeUntil = 0;
+  /** The transaction that several portions share, while it is open. */
+  private stretch?: Scope;
 
   constructor(private readonly library: Library) {}
 
-  private async isInUse(): Promise<boolean> {
+  /** What the import reads through. */
+  get db(): Db {
+    return this.stretch?.db ?? this.library.store.db;
+  }
+
+  private async company(): Promise<Company> {
+    if (this.stretch) return "none";
     const { store } = this.library;
+    if (await isAlone(store)) return "none";
     const seen = await othersWrites(store);
-    if (seen !== (this.lastSeen ?? seen)) this.inUseUntil = performance.now() + IN_USE_FOR_MS;
+    if (seen !== (this.lastSeen ?? seen)) this.busyUntil = performance.now() + BUSY_FOR_MS;
     this.lastSeen = seen;
-    return performance.now() < this.inUseUntil;
+    return performance.now() < this.busyUntil ? "busy" : "idle";
   }
 
   /** The records in portions, each of which suits one transaction. */
-  async *portions<Record extends { copies: unknown[] }>(records: Record[]) {
-    for (let start = 0; start < records.length;) {
-      let room = (await this.isInUse()) ? ROWS_WHILE_IN_USE : Infinity;
-      let end = start;
-      while (end < records.length && room > 0) room -= 1 + (records[end++]?.copies.length ?? 0);
-      yield records.slice(start, end);
-      start = end;
+  async *portions<Record>(batches: AsyncIterable<Record[]>, rowsOf: (record: Record) => number) {
+    let portion: Record[] = [];
+    let room = 0;
+    for await (const records of batches) {
+      for (const record of records) {
+        if (room <= 0) room = ROWS[await this.company()];
+        portion.push(record);
+        room -= rowsOf(record);
+        if (room > 0) continue;
+        yield portion;
+        portion = [];
+      }
+    }
+    if (portion.length) yield portion;
+  }
+
+  /** Hands each portion to `mirror`, which writes through this pace. */
+  async forEach<Portion>(
+    portions: AsyncGenerator<Portion>,
+    mirror: (portion: Portion) => Promise<void>,
+  ) {
+    for await (const first of portions) {
+      if ((await this.company()) !== "none") {
+        await mirror(first);
+        continue;
+      }
+      await this.write(async (scope) => {
+        const end = performance.now() + STRETCH_MS;
+        this.stretch = scope;
+        await mirror(first);
+        for (let next; performance.now() < end && !(next = await portions.next()).done;)
+          await mirror(next.value);
+      }).finally(() => (this.stretch = undefined));
     }
   }
 
-  /** One transaction. In a library that is in use, the lock is then left free for as long. */
-  async write<Result>(work: (scope: Scope) => Promise<Result>): Promise<Result> {
+  /** One transaction. Beside a busy server, the lock is then left free for as long. */
+  async write<Result>(work: (scope: Scope, company: Company) => Promise<Result>): Promise<Result> {
+    if (this.stretch) return work(this.stretch, "none");
     const wait = this.lockFreeUntil - performance.now();
     if (wait > 0) await sleep(wait);
-    const inUse = await this.isInUse();
-    await tuneForImport(this.library.store, inUse);
+    const company = await this.company();
+    await tuneForImport(this.library.store, company);
     let began = 0;
     const result = await inTransaction(this.library, (scope) => {
       began = performance.now();
-      return work(scope);
+      return indexingNewTitles(scope, company, () => work(scope, company));
     });
     const ended = performance.now();
-    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, inUse ? ended - began : 0);
+    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, company === "busy" ? ended - began : 0);
     return result;
   }
 }

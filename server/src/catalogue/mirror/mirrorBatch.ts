@@ -56,15 +56,15 @@ function planTitles(
 
 function write(run: Run, titles: TitlePlan, planned: CopyPlan) {
   return run.pace.write(async (scope) => {
-    const { db } = scope;
+    const { db, engine } = scope;
     if ((await lastSerialOf(db)) !== run.lastSerial - titles.added.length) {
       throw new ImportRefusal(
         "Another import is changing this catalogue. Run this one again after it.",
       );
     }
     const copies = await refreshPlan(db, planned);
-    await writeTitles(db, run.library.store.engine, titles.added, titles.changed);
-    await writeCopies(db, run.library.store.engine, copies);
+    await writeTitles(db, engine, titles.added, titles.changed);
+    await writeCopies(db, engine, copies);
     const ofOldTitles = copies.added.filter(({ itemId }) => Number(itemId) <= run.lastOldSerial);
     const moves = [...ofOldTitles.map((after) => ({ after })), ...copies.changed];
     return { copies, queueProblems: await settleQueues(scope, moves) };
@@ -76,7 +76,7 @@ function write(run: Run, titles: TitlePlan, planned: CopyPlan) {
  * held for the writes alone, and not at all for records that have not changed.
  */
 export async function mirrorBatch(run: Run, records: Incoming[], isLastReading: boolean) {
-  const { db } = run.library.store;
+  const { db } = run.pace;
   const barcodes = records.flatMap(({ copies }) => copies.map(({ barcode }) => barcode));
   const stored = await storedCopies(db, run.hadCopies ? barcodes : []);
   const recogniser = isLastReading ? likelyRecogniser : certainRecogniser;

@@ -20,7 +20,7 @@ async function freeListings(
   values: (string | number)[],
 ): Promise<Listing[]> {
   const listings = await inChunks([...new Set(values)], (chunk) =>
-    run.library.store.db
+    run.pace.db
       .selectFrom("listings")
       .select(["serial", "sourceId", "descriptionKey", "contentKey"])
       .where(column, "in", chunk)
@@ -117,7 +117,7 @@ export async function likelyRecogniser(
   ];
   const owning = await freeListings(run, "serial", records.flatMap(allOwnersOf));
   const described = await byDescription(run, records);
-  const details = await detailsOf(run.library.store.db, [
+  const details = await detailsOf(run.pace.db, [
     ...withId,
     ...owning,
     ...[...described.values()].flat(),

@@ -57,7 +57,7 @@ function remove(run: Run, after: number) {
       plan.copies.map(({ barcode }) => barcode),
       (barcodes) => scope.db.deleteFrom("copies").where("barcode", "in", barcodes).execute(),
     );
-    await unlistTitles(scope.db, run.library.store.engine, plan.serials);
+    await unlistTitles(scope.db, scope.engine, plan.serials);
     const queueProblems = await settleQueues(
       scope,
       plan.copies.map((before) => ({ before })),
@@ -79,7 +79,7 @@ export async function removeUnlisted(run: Run) {
     return report.note({ code: "not_removed", message });
   }
   for (let after = 0; after < run.lastOldSerial; after += TITLES_PER_STEP) {
-    let plan = await planRemoval(run, run.library.store.db, after);
+    let plan = await planRemoval(run, run.pace.db, after);
     if (!run.dryRun && (plan.copies.length || plan.serials.length)) {
       plan = await remove(run, after);
     }

@@ -1,4 +1,3 @@
-import type { Library } from "../../controllers/library";
 import type { PreparedTitle } from "../reading/prepare";
 import type { ExportedCopy } from "../records";
 import type { Report } from "../Report";
@@ -16,7 +15,6 @@ export interface Incoming {
 
 /** What one import knows as it goes through a file. */
 export interface Run {
-  library: Library;
   pace: Pace;
   dryRun: boolean;
   report: Report;

@@ -1,3 +1,5 @@
+import type { Scope } from "../../controllers/library";
+import type { Company } from "../../models/catalogue/bulkWriting";
 import { textIndexOf } from "../../models/catalogue/engines";
 import { insertRows } from "../../models/catalogue/insertRows";
 import { rankOf } from "../../models/catalogue/rank";
@@ -28,6 +30,7 @@ const indexed = (db: Db, serials: number[]) =>
       .execute(),
   );
 
+/** The added titles reach the text index through `indexingNewTitles`. */
 export async function writeTitles(
   db: Db,
   engine: Engine,
@@ -58,8 +61,21 @@ export async function writeTitles(
   await textIndexOf(engine).replace(
     db,
     outdated,
-    [...added, ...changed].map(({ listing }) => listing),
+    changed.map(({ listing }) => listing),
   );
+}
+
+/** Does a transaction's work, then indexes the titles that it added: all at once is far quicker. */
+export async function indexingNewTitles<Result>(
+  { db, engine }: Scope,
+  company: Company,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const before = await lastSerialOf(db);
+  await textIndexOf(engine).tune(db, company);
+  const result = await work();
+  await textIndexOf(engine).addAfter(db, before);
+  return result;
 }
 
 /** Takes titles out of search. The items stay, for loan history and in case they come back. */

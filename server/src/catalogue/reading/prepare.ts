@@ -18,6 +18,10 @@ export interface PreparedRecord extends Omit<ExportedRecord, "description"> {
   title?: PreparedTitle;
 }
 
+/** What a record costs to hold and to write: a very long description counts as several rows. */
+export const rowsOf = ({ title, copies }: Pick<PreparedRecord, "title" | "copies">) =>
+  1 + copies.length + Math.floor((title?.tokens.length ?? 0) / 500);
+
 function prepareTitle(description: Description, isRow: boolean): PreparedTitle {
   const { sourceId, title, originalTitle, isbn, format, year, onlineUrl } = description;
   const authors = JSON.stringify(description.authors);

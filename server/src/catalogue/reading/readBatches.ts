@@ -1,7 +1,8 @@
 import { MAX_RECORDS } from "../limits";
+import type { BarcodeTally } from "../marc/layoutCheck";
 import { openCatalogueFile, type ReadOptions } from "../openCatalogueFile";
-import { ImportRefusal, type Problem } from "../problems";
-import { prepare, type PreparedRecord } from "./prepare";
+import { ImportRefusal } from "../problems";
+import { prepare, type PreparedRecord, rowsOf } from "./prepare";
 
 export interface Reading extends ReadOptions {
   path: string;
@@ -9,37 +10,49 @@ export interface Reading extends ReadOptions {
   wanted?: Uint8Array;
 }
 
+/** Several readers go through one file and take turns at decoding its records. */
+export interface Seat {
+  reader: number;
+  readers: number;
+}
+
 export interface Batch {
   records: PreparedRecord[];
   oneRowPerCopy: boolean;
   bytesRead: number;
-  /** Of the file as a whole; they come with the last batch. */
-  problems: Problem[];
+  /** Whether the file goes on with the next reader's batch. */
+  endsTurn: boolean;
+  /** Comes with a reader's last batch. */
+  barcodes?: BarcodeTally;
 }
 
-/** Titles and copies in one transaction of an idle library: under a tenth of a second of holding the lock. */
-const ROWS_PER_BATCH = 3000;
-const BYTES_PER_BATCH = 4_000_000;
+/** Few, so that a batch is garbage before the collector has to copy it. */
+export const RECORDS_PER_TURN = 200;
+const ROWS_PER_BATCH = 1000;
 
-export async function* readBatches({ path, wanted, ...options }: Reading): AsyncGenerator<Batch> {
-  const file = await openCatalogueFile(path, options);
-  const { oneRowPerCopy } = file;
+export async function* readBatches(
+  { path, wanted, ...options }: Reading,
+  { reader, readers }: Seat = { reader: 0, readers: 1 },
+): AsyncGenerator<Batch> {
+  const { entries, oneRowPerCopy, barcodes } = await openCatalogueFile(path, options);
   let records: PreparedRecord[] = [];
-  let [rows, bytesRead, batchStart] = [0, 0, 0];
-  for await (const entry of file.entries((bytes) => (bytesRead = bytes))) {
+  let [passed, rows, bytesRead] = [0, 0, 0];
+  for await (const entry of entries((bytes) => (bytesRead = bytes))) {
     if (entry.position > MAX_RECORDS) {
       throw new ImportRefusal(
         `The file has more than the limit of ${MAX_RECORDS.toLocaleString("en")} records.`,
       );
     }
     if (wanted && !wanted[entry.position]) continue;
+    if (Math.floor(passed++ / RECORDS_PER_TURN) % readers !== reader) continue;
     const record = prepare(entry, oneRowPerCopy);
     records.push(record);
-    rows += 1 + record.copies.length;
-    if (rows >= ROWS_PER_BATCH || bytesRead - batchStart >= BYTES_PER_BATCH) {
-      yield { records, oneRowPerCopy, bytesRead, problems: [] };
-      [records, rows, batchStart] = [[], 0, bytesRead];
+    rows += rowsOf(record);
+    const endsTurn = passed % RECORDS_PER_TURN === 0;
+    if (endsTurn || rows >= ROWS_PER_BATCH) {
+      yield { records, oneRowPerCopy, bytesRead, endsTurn };
+      [records, rows] = [[], 0];
     }
   }
-  yield { records, oneRowPerCopy, bytesRead, problems: file.closingProblems() };
+  yield { records, oneRowPerCopy, bytesRead, endsTurn: true, barcodes };
 }

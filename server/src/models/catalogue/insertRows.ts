@@ -12,7 +12,8 @@ export async function insertRows<Table extends keyof CatalogueTables>(
   rows: Selectable<CatalogueTables[Table]>[],
 ) {
   const columns = Object.keys(rows[0] ?? {}) as (keyof (typeof rows)[number] & string)[];
-  const head = `insert into ${table} ("${columns.join('","')}") values `;
+  // "or fail" spares SQLite a journal for undoing one statement; an error undoes the transaction.
+  const head = `insert ${engine === "sqlite" ? "or fail" : ""} into ${table} ("${columns.join('","')}") values `;
   let [statement, statementRows] = ["", 0];
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT[engine]) {
     const chunk = rows.slice(start, start + ROWS_PER_STATEMENT[engine]);

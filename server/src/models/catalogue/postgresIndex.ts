@@ -31,7 +31,10 @@ export const postgresIndex: TextIndex = {
     await sql`create index listings_rank on listings (rank)`.execute(db);
   },
 
+  tune: async () => undefined,
+
   // The generated column follows `listings` by itself.
+  addAfter: async () => undefined,
   replace: async () => undefined,
 
   async compact(db) {

@@ -1,10 +1,11 @@
 import { sql } from "kysely";
 import type { Db } from "../store";
+import type { Company } from "./bulkWriting";
 import { fts5Query, PREFIX_LENGTHS } from "./fts5Query";
 import { type IndexedTitle, narrowedBy, type Narrowing, type TextIndex } from "./textIndex";
 
 /** Pages merged in one step of compacting, during which no one else can write. */
-const PAGES_PER_STEP = 150;
+const PAGES_PER_STEP: Record<Company, number> = { busy: 150, idle: 150, none: 5000 };
 
 /** FTS5 writes out a segment whenever a row id is lower than the one before it. */
 const inRankOrder = (titles: IndexedTitle[]) =>
@@ -32,7 +33,25 @@ export const sqliteIndex: TextIndex = {
     await sql`insert into words(words, rank) values ('hashsize', 8000000)`.execute(db);
   },
 
+  async tune(db, company) {
+    const settings = {
+      // Every merge copies the whole index once more. With nobody searching, one at the end will do.
+      automerge: company === "none" ? 64 : 8,
+      // At this many segments FTS5 merges them all at once, however long that holds the lock.
+      crisismerge: 200,
+      hashsize: 32_000_000,
+    };
+    for (const [name, value] of Object.entries(settings))
+      await sql`insert into words(words, rank) values (${name}, ${sql.lit(value)})`.execute(db);
+  },
+
+  async addAfter(db, serial) {
+    await sql`insert into words(rowid, tokens)
+      select rank, tokens from listings where serial > ${serial} order by rank`.execute(db);
+  },
+
   async replace(db, removed, added) {
+    if (!removed.length && !added.length) return;
     await sql`insert into words(words, rowid, tokens)
       select 'delete', value ->> 0, value ->> 1 from json_each(${inRankOrder(removed)})`.execute(
       db,
@@ -41,10 +60,10 @@ export const sqliteIndex: TextIndex = {
       select value ->> 0, value ->> 1 from json_each(${inRankOrder(added)})`.execute(db);
   },
 
-  async compact(db, isFirstStep) {
+  async compact(db, company, isFirstStep) {
     const before = await totalChanges(db);
     // A negative number starts a merge of all segments; a positive one carries it on.
-    const pages = sql.lit(isFirstStep ? -PAGES_PER_STEP : PAGES_PER_STEP);
+    const pages = sql.lit(PAGES_PER_STEP[company] * (isFirstStep ? -1 : 1));
     await sql`insert into words(words, rank) values ('merge', ${pages})`.execute(db);
     return (await totalChanges(db)) - before > 1;
   },

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from "kysely";
 import type { Db } from "../store";
+import type { Company } from "./bulkWriting";
 import type { Match } from "./match";
 import { SERIALS, YEAR_SLOTS, yearSlot } from "./rank";
 
@@ -22,10 +23,14 @@ export interface Selection {
 /** The one part of the catalogue that each database engine does in its own way. */
 export interface TextIndex {
   create(db: Db): Promise<void>;
+  /** Suits the writing that follows to who else needs the database. */
+  tune(db: Db, company: Company): Promise<void>;
+  /** Indexes the listings with a higher serial number, in the transaction that added them. */
+  addAfter(db: Db, serial: number): Promise<void>;
   /** Called in the transaction that makes the same change to `listings`. */
   replace(db: Db, removed: IndexedTitle[], added: IndexedTitle[]): Promise<void>;
   /** One short step of tidying after an import; false when nothing is left to do. */
-  compact(db: Db, isFirstStep: boolean): Promise<boolean>;
+  compact(db: Db, company: Company, isFirstStep: boolean): Promise<boolean>;
   /** The lowest ranks above `after`, in order. */
   ranks(db: Db, selection: Selection, after: number, limit: number): Promise<number[]>;
   count(db: Db, selection: Selection, upTo: number): Promise<number>;

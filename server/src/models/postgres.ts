@@ -1,10 +1,14 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { Kysely, PostgresDialect } from "kysely";
+import pLimit from "p-limit";
 import pg from "pg";
+import { SerializableDriver } from "./postgresDriver";
 import { errorCode, type Store } from "./store";
 import type { Tables } from "./tables";
 
 const MAX_ATTEMPTS = 40;
+/** More would share the one thread, last longer, conflict more, and take the readers' connections. */
+const TRANSACTIONS_AT_ONCE = 3;
 /** A serialization failure, a deadlock, or a key that a concurrent transaction took or removed. */
 const LOST_A_RACE = new Set(["40001", "40P01", "23505", "23503"]);
 /** Lost connections, exhausted resources, shutdowns, I/O, a standby, and races lost every time. */
@@ -32,7 +36,10 @@ export function connectPostgres(connectionString: string): Store {
   // A dropped connection is replaced on next use; unheard, its error would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool });
+  dialect.createDriver = () => new SerializableDriver(pool);
+  const db = new Kysely<Tables>({ dialect });
+  const inTurn = pLimit(TRANSACTIONS_AT_ONCE);
 
   return {
     engine: "postgres",
@@ -40,7 +47,9 @@ export function connectPostgres(connectionString: string): Store {
     async transact(work) {
       for (let attempt = 1; ; attempt++) {
         try {
-          return await db.transaction().setIsolationLevel("serializable").execute(work);
+          return await inTurn(() =>
+            db.transaction().setIsolationLevel("serializable").execute(work),
+          );
         } catch (error) {
           if (!LOST_A_RACE.has(errorCode(error)) || attempt === MAX_ATTEMPTS) throw error;
           await sleep(Math.random() * Math.min(2 ** attempt, 200));

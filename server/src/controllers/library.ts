@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, type Role, type Settings } from "@library-patron/contract";
 import type { Clock } from "../config/clock";
+import { prebuilt } from "../models/prebuilt";
 import type { Db, Engine, Store } from "../models/store";
 import type { RoomController } from "./bookings/roomController";
 import type { Printer } from "./printing/printer";
@@ -31,8 +32,10 @@ export interface Scope {
 
 export type CallerScope = Scope & { caller: Caller };
 
+const settingsRows = prebuilt((db) => db.selectFrom("settings").select("changes"));
+
 export async function storedSettings(db: Db): Promise<Partial<Settings>> {
-  const row = await db.selectFrom("settings").select("changes").executeTakeFirst();
+  const [row] = await settingsRows(db);
   return row ? (JSON.parse(row.changes) as Partial<Settings>) : {};
 }
 

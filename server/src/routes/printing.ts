@@ -1,5 +1,4 @@
 import { createHash } from "node:crypto";
-import multipart from "@fastify/multipart";
 import { MAX_PRINT_BYTES, printCalls, printFields } from "@library-patron/contract";
 import { performAction, performRead } from "../controllers/perform";
 import { topUp } from "../controllers/printing/balance";
@@ -20,8 +19,6 @@ function checkedFields(fields: Record<string, string>) {
 
 export const printRoutes: Routes = (api) => {
   const { library } = api;
-  // For every route that uses `withUpload`.
-  api.app.register(multipart);
 
   api.custom(
     printCalls.count,

@@ -1,4 +1,4 @@
-import { searchCalls } from "@library-patron/contract";
+import { searchCalls, type SearchQuery } from "@library-patron/contract";
 import { expect, it } from "vitest";
 import { testCatalogue } from "../testing/testCatalogue";
 
@@ -7,6 +7,38 @@ async function catalogueOf(...rows: string[]) {
   await kit.importCsv(["title|authors|year|format|isbn|barcode|status", ...rows]);
   return kit;
 }
+
+it("filters and pages rightly when long runs of matches do not pass", async () => {
+  const rows = Array.from({ length: 2400 }, (_, i) => ({
+    title: `Report ${"on ".repeat(i % 3)}${i}`,
+    year: 1900 + (i % 100),
+    status: i % 400 === 7 ? "available" : "missing",
+  }));
+  const { search } = await catalogueOf(
+    ...rows.map(({ title, year, status }, i) => `${title}||${year}|book||B${i}|${status}`),
+  );
+  for (const q of ["", "report"]) {
+    for (const filters of [
+      { yearFrom: 1900, yearTo: 1900 },
+      { yearFrom: 1999 },
+      { yearFrom: 1500, yearTo: 1899 },
+      { yearFrom: 1950, yearTo: 1940 },
+      { available: "true" },
+      { available: "true", yearTo: 1907 },
+    ] satisfies Partial<SearchQuery>[]) {
+      const { yearFrom = 0, yearTo = 9999, available } = { available: "", ...filters };
+      const expected = rows.filter(
+        ({ year, status }) =>
+          year >= yearFrom && year <= yearTo && (!available || status === "available"),
+      );
+      const first = await search(q, filters);
+      const second = first.next ? await search(q, { ...filters, cursor: first.next }) : undefined;
+      const found = [...first.results, ...(second?.results ?? [])].map(({ title }) => title);
+      expect(first.total).toBe(expected.length);
+      expect(found.sort()).toEqual(expected.map(({ title }) => title).sort());
+    }
+  }
+});
 
 it("finds titles however their words are typed", async () => {
   const typings = {

@@ -1,4 +1,4 @@
-import type { Db } from "../../models/store";
+import { prebuilt } from "../../models/prebuilt";
 import { record } from "../activity";
 import { inTransaction, type Library, type Scope } from "../library";
 import { notify } from "../notices";
@@ -8,7 +8,7 @@ import { loadReservation } from "./reservations";
 /** Keeps each transaction short when a whole shelf has lapsed during an outage. */
 const BATCH = 50;
 
-const lapsedHolds = (db: Db, now: number) =>
+const lapsedHolds = prebuilt((db, now: number) =>
   db
     .selectFrom("reservations")
     .select("id")
@@ -16,8 +16,8 @@ const lapsedHolds = (db: Db, now: number) =>
     .where("readyUntil", "<", now)
     .orderBy("readyUntil")
     .orderBy("id")
-    .limit(BATCH)
-    .execute();
+    .limit(BATCH),
+);
 
 /** Expires lapsed holds. It runs before every read and action, and writes only if one is due. */
 export async function settleExpiries(library: Library): Promise<void> {

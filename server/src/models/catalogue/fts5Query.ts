@@ -6,12 +6,14 @@ import { type Match, prefixesIn, writeMatch } from "./match";
 export const PREFIX_LENGTHS = [2, 3, 4, 5];
 const MOST_COMPLETIONS = 24;
 
+const hasIndex = (prefix: string) => PREFIX_LENGTHS.includes([...prefix].length);
+
 /**
  * The longer tokens that begin with a prefix, unless they are many. FTS5 gathers every title of
  * such a prefix before it gives the first, whereas it reads plain tokens only as far as needed.
  */
 async function completionsOf(db: Db, prefix: string): Promise<string[] | undefined> {
-  if (PREFIX_LENGTHS.includes([...prefix].length)) return undefined;
+  if (hasIndex(prefix)) return undefined;
   // Each step seeks the next token; "!" sorts before any character that a token has.
   const { rows } = await sql<{ token: string }>`
     with recursive found(token) as (
@@ -45,3 +47,7 @@ export async function fts5Query(db: Db, match: Match): Promise<string> {
     except: " NOT ",
   });
 }
+
+/** Whether FTS5 has to gather every title of a prefix, anew for each statement with this query. */
+export const isGathered = (query: string) =>
+  [...query.matchAll(/"([^"]+)"\*/g)].some(([, prefix = ""]) => !hasIndex(prefix));

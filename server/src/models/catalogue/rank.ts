@@ -15,4 +15,12 @@ export const rankOf = (wordCount: number, year: number | null, serial: number) =
     SERIALS +
   serial;
 
+/** The lowest rank from `rank` on that a title of these years could have. */
+export function nextRankIn(rank: number, yearFrom = -9999, yearTo = 9999): number {
+  const slot = Math.floor(rank / SERIALS) % YEAR_SLOTS;
+  if (slot >= yearSlot(yearTo) && slot <= yearSlot(yearFrom)) return rank;
+  const wordCount = Math.floor(rank / SERIALS / YEAR_SLOTS) + (slot < yearSlot(yearTo) ? 0 : 1);
+  return (wordCount * YEAR_SLOTS + yearSlot(yearTo)) * SERIALS;
+}
+
 export const serialOf = (rank: number) => rank % SERIALS;

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 import type { Db } from "../store";
 import type { Company } from "./bulkWriting";
-import { fts5Query, PREFIX_LENGTHS } from "./fts5Query";
-import { type IndexedTitle, narrowedBy, type Narrowing, type TextIndex } from "./textIndex";
+import { PREFIX_LENGTHS } from "./fts5Query";
+import { countOf, ranksOf } from "./sqliteSearch";
+import type { IndexedTitle, TextIndex } from "./textIndex";
 
 /** Pages merged in one step of compacting, during which no one else can write. */
 const PAGES_PER_STEP: Record<Company, number> = { busy: 150, idle: 150, none: 5000 };
@@ -17,9 +18,6 @@ async function totalChanges(db: Db) {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
   return rows[0]?.count ?? 0;
 }
-
-const matching = (query: string, narrowing: Narrowing) =>
-  sql`from words where words match ${query} and ${narrowedBy(sql`words.rowid`, narrowing)}`;
 
 export const sqliteIndex: TextIndex = {
   async create(db) {
@@ -68,17 +66,6 @@ export const sqliteIndex: TextIndex = {
     return (await totalChanges(db)) - before > 1;
   },
 
-  async ranks(db, { match, narrowing }, after, limit) {
-    const { rows } = await sql<{ found: number }>`
-      select words.rowid as found ${matching(await fts5Query(db, match), narrowing)}
-        and words.rowid > cast(${after} as integer)
-      order by words.rowid limit ${limit}`.execute(db);
-    return rows.map(({ found }) => found);
-  },
-
-  async count(db, { match, narrowing }, upTo) {
-    const { rows } = await sql<{ count: number }>`select count(*) as count from (
-      select 1 ${matching(await fts5Query(db, match), narrowing)} limit ${upTo})`.execute(db);
-    return rows[0]?.count ?? 0;
-  },
+  ranks: ranksOf,
+  count: countOf,
 };

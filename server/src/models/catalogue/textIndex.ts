@@ -36,13 +36,16 @@ export interface TextIndex {
   count(db: Db, selection: Selection, upTo: number): Promise<number>;
 }
 
+export const hasYears = ({ yearFrom, yearTo }: Narrowing) =>
+  yearFrom !== undefined || yearTo !== undefined;
+
+export const isNarrowed = (narrowing: Narrowing) => hasYears(narrowing) || narrowing.availableOnly;
+
 /** The filters, as a condition on a rank. */
-export function narrowedBy(
-  rank: RawBuilder<unknown>,
-  { yearFrom, yearTo, availableOnly }: Narrowing,
-) {
+export function narrowedBy(rank: RawBuilder<unknown>, narrowing: Narrowing) {
+  const { yearFrom, yearTo, availableOnly } = narrowing;
   const conditions = [sql`true`];
-  if (yearFrom !== undefined || yearTo !== undefined) {
+  if (hasYears(narrowing)) {
     const slot = sql`${rank} / ${sql.lit(SERIALS)} % ${sql.lit(YEAR_SLOTS)}`;
     conditions.push(
       sql`${slot} between ${yearSlot(yearTo ?? 9999)} and ${yearSlot(yearFrom ?? -9999)}`,

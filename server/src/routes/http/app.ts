@@ -1,4 +1,5 @@
 import compress from "@fastify/compress";
+import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { healthCalls, MINUTE } from "@library-patron/contract";
@@ -56,6 +57,7 @@ export async function buildApp(library: Library, options: AppOptions): Promise<F
     threshold: LEAST_BYTES_COMPRESSED,
     globalDecompression: false,
   });
+  await app.register(multipart);
   if (options.rateLimits) await app.register(rateLimit, { global: false });
   await app.register(swagger, {
     openapi: {

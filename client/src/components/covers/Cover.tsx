@@ -1,9 +1,18 @@
 import { Text, View } from "react-native";
 import { clothOf } from "../../theme/covers";
 
+// The rules are ready-made elements, which React skips when a list recycles the cover.
 const SIZES = {
-  small: { box: "h-16 w-11", spine: "w-1.5", rule: "w-4", letter: "text-xl" },
-  large: { box: "h-32 w-[88px]", spine: "w-2.5", rule: "w-9", letter: "text-5xl leading-[56px]" },
+  small: {
+    box: "h-16 w-11 border-l-[7px]",
+    letter: "text-xl",
+    rule: <View className="h-0.5 w-4 bg-white/50" />,
+  },
+  large: {
+    box: "h-32 w-[88px] border-l-[11px]",
+    letter: "text-5xl leading-[56px]",
+    rule: <View className="h-0.5 w-9 bg-white/50" />,
+  },
 };
 
 interface Props {
@@ -14,21 +23,18 @@ interface Props {
 
 /** A drawn book cover, since fetching real ones would tell a third party what people read. */
 export function Cover({ itemId, title, size = "small" }: Props) {
-  const { box, spine, rule, letter } = SIZES[size];
+  const { box, rule, letter } = SIZES[size];
   const initial = title.replace(/^(the|an?|der|die|das) /i, "").match(/\p{L}/u)?.[0] ?? title[0];
   return (
     <View
       aria-hidden
-      className={`flex-row self-start overflow-hidden rounded-l-sm rounded-r-md border border-white/25 ${box}`}
+      className={`items-center justify-center gap-0.5 self-start rounded-l-sm rounded-r-md border-y border-r border-white/25 border-l-black/30 ${box}`}
       style={{ backgroundColor: clothOf(itemId) }}
     >
-      <View className={`bg-black/30 ${spine}`} />
-      <View className="flex-1 items-center justify-center gap-0.5">
-        <Text allowFontScaling={false} className={`font-strong text-white ${letter}`}>
-          {initial?.toUpperCase()}
-        </Text>
-        <View className={`h-0.5 bg-white/50 ${rule}`} />
-      </View>
+      <Text allowFontScaling={false} className={`font-strong text-white ${letter}`}>
+        {initial?.toUpperCase()}
+      </Text>
+      {rule}
     </View>
   );
 }

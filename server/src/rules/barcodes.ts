@@ -9,7 +9,7 @@ export const barcodeKey = (barcode: string): string =>
 
 /** What `copies.barcodeKey` holds. Most barcodes are their own key, and need no index entry. */
 export function storedBarcodeKey(barcode: string): string | null {
-  const key = barcodeKey(barcode);
+  const key = /^\d+$/.test(barcode) ? barcode : barcodeKey(barcode);
   return key === barcode ? null : key;
 }
 

@@ -2,7 +2,7 @@ import { fingerprint } from "../fingerprint";
 
 /**
  * Remembers at which position in a file each text first stood. A Map of two million barcodes takes
- * some 150 MB; this takes a third of that, by keeping fingerprints in typed arrays.
+ * some 150 MB; this takes a quarter of that, by keeping fingerprints in typed arrays.
  */
 export class FirstSeen {
   private keys = new Float64Array(1024);
@@ -11,7 +11,7 @@ export class FirstSeen {
 
   /** Where the text first stood: `position` itself if this is the first time. */
   note(text: string, position: number): number {
-    if (this.count > this.keys.length * 0.7) this.grow();
+    if (this.count > this.keys.length * 0.8) this.grow();
     return this.put(fingerprint(text), position);
   }
 
@@ -21,9 +21,9 @@ export class FirstSeen {
   }
 
   private slotOf(key: number): number {
-    const mask = this.keys.length - 1;
-    let slot = (key >>> 0) & mask;
-    while (this.positions[slot] && this.keys[slot] !== key) slot = (slot + 1) & mask;
+    const { length } = this.keys;
+    let slot = (key >>> 1) % length;
+    while (this.positions[slot] && this.keys[slot] !== key) slot = (slot + 1) % length;
     return slot;
   }
 
@@ -39,8 +39,9 @@ export class FirstSeen {
 
   private grow() {
     const { keys, positions } = this;
-    this.keys = new Float64Array(keys.length * 2);
-    this.positions = new Uint32Array(keys.length * 2);
+    const length = Math.ceil(keys.length * 1.4);
+    this.keys = new Float64Array(length);
+    this.positions = new Uint32Array(length);
     this.count = 0;
     positions.forEach((position, slot) => position && this.put(keys[slot] ?? 0, position));
   }

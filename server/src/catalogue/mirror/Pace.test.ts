@@ -51,7 +51,7 @@ it("puts many portions into a transaction, but only until a server connects", as
   const connect = oneLibrary();
   const pace = new Pace(await connect());
   expect(await transactionsFor(pace, 3000, 10)).toBe(1);
-  expect(await transactionsFor(pace, 3000, 600)).toBe(5);
+  expect(await transactionsFor(pace, 3000, 1000)).toBe(5);
 
   const server = await connect();
   expect(await transactionsFor(pace, 3000, 10)).toBe(2);

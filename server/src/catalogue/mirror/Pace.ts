@@ -12,7 +12,7 @@ import { indexingNewTitles } from "./titles";
 /** Rows in one portion. Beside a server each is a transaction, of about 15 ms or 0.1 s. */
 const ROWS: Record<Company, number> = { busy: 250, idle: 3000, none: 600 };
 /** With no server to keep waiting, portions share a transaction for this long. */
-const STRETCH_MS = 1200;
+const STRETCH_MS = 2000;
 const BUSY_FOR_MS = 30_000;
 /** How long an import watches a server before it takes it to be idle. */
 const WATCH_MS = 500;

@@ -14,14 +14,14 @@ export interface ThreadMessage {
   refusal?: string;
 }
 
-/** Two decode faster than the database writes, and each takes some 70 MB. */
+/** Two decode faster than the database writes, and each takes some 50 MB. */
 const READERS = 2;
 /** Enough to keep the readers busy through the longest transaction. */
 const BATCHES_AHEAD = 50;
 
 const ENTRY = import.meta.url.endsWith(".ts") ? "threadFromSource.js" : "readerThread.js";
 /** Left to itself, V8 lets garbage pile up in proportion to the machine's memory. */
-const resourceLimits = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 };
+const resourceLimits = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 
 function startReader(workerData: ThreadOrder) {
   const thread = new Worker(new URL(ENTRY, import.meta.url), { workerData, resourceLimits });

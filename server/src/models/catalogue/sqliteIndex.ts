@@ -34,10 +34,10 @@ export const sqliteIndex: TextIndex = {
   async tune(db, company) {
     const settings = {
       // Every merge copies the whole index once more. With nobody searching, one at the end will do.
-      automerge: company === "none" ? 64 : 8,
+      automerge: company === "none" ? 0 : 8,
       // At this many segments FTS5 merges them all at once, however long that holds the lock.
-      crisismerge: 200,
-      hashsize: 32_000_000,
+      crisismerge: 1000,
+      hashsize: 16_000_000,
     };
     for (const [name, value] of Object.entries(settings))
       await sql`insert into words(words, rank) values (${name}, ${sql.lit(value)})`.execute(db);

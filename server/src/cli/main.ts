@@ -16,10 +16,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
     withEnvironment((await import("./commands/standIn")).standInCommand, "LIBRARY_PATRON_STAND_IN"),
 };
 
-program
-  .name("library-patron")
-  .description("The server of the Library Patron app")
-  .version(version);
+program.name("library-patron").description("The server of the Library Patron app").version(version);
 
 // The web server's libraries take half a second and 60 MB, which an import or a backup can spare.
 const named = Object.entries(COMMANDS).filter(([name]) => name === process.argv[2]);

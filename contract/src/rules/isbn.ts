@@ -8,13 +8,16 @@ function weightedSum(digits: string, weightAt: (index: number) => number): numbe
 const ean13CheckDigit = (first12: string) =>
   (10 - (weightedSum(first12, (i) => (i % 2 ? 3 : 1)) % 10)) % 10;
 
-/** An ISBN as people type it, without its label, spaces and dashes; undefined if not valid. */
-export function cleanIsbn(typed: string): string | undefined {
-  const isbn = typed
+const withoutMarks = (typed: string) =>
+  typed
     .normalize("NFKC")
     .toUpperCase()
     .replace(/^\s*ISBN(?:[- ]?1[03](?=[:\s]))?:?/, "")
     .replace(/[\s\p{Pd}\p{Cf}]/gu, "");
+
+/** An ISBN as people type it, without its label, spaces and dashes; undefined if not valid. */
+export function cleanIsbn(typed: string): string | undefined {
+  const isbn = /^\d+$/.test(typed) ? typed : withoutMarks(typed);
   if (/^\d{9}[\dX]$/.test(isbn) && weightedSum(isbn, (i) => 10 - i) % 11 === 0) return isbn;
   if (/^97[89]\d{10}$/.test(isbn) && isbn.endsWith(`${ean13CheckDigit(isbn.slice(0, 12))}`)) {
     return isbn;

@@ -21,7 +21,7 @@ export const clip = (text: string, maxLength: number) =>
 
 /** Without blanks and repeats. */
 export const shortList = (values: string[]) =>
-  [...new Set(values)].filter(Boolean).slice(0, MAX_LIST_LENGTH);
+  (values.length > 1 ? [...new Set(values)] : values).filter(Boolean).slice(0, MAX_LIST_LENGTH);
 
 /** A spreadsheet took the value for a number and rounded it: 3.1234E+13. */
 export const isRounded = (value: string) => /^\d(?:[.,]\d+e\+?|e\+)\d+$/i.test(value);

@@ -6,20 +6,23 @@ import type { Description } from "../records";
 import {
   type Field,
   fieldOf,
+  fieldsAmong,
   fieldsOf,
   firstValue,
   type MarcRecord,
   secondIndicator,
   values,
+  valuesInAll,
 } from "./marcRecord";
 import { nameOf, subjectOf, titleOf } from "./punctuation";
 
 /** The title proper, then what can stand in for a missing one. */
 const TITLE_TAGS = ["245", "246", "240", "130", "222", "210"];
-const OTHER_TITLE_TAGS = [...TITLE_TAGS.slice(1), "440", "490", "730", "740", "830"];
-const MAIN_NAME_TAGS = ["100", "110", "111"];
-const ADDED_NAME_TAGS = ["700", "710", "711"];
-const SUBJECT_TAGS = ["600", "610", "611", "630", "648", "650", "651", "653", "655"];
+const OTHER_TITLE_TAGS = new Set([...TITLE_TAGS.slice(1), "440", "490", "730", "740", "830"]);
+const MAIN_NAME_TAGS = new Set(["100", "110", "111"]);
+const ADDED_NAME_TAGS = new Set(["700", "710", "711"]);
+const SUBJECT_TAGS = new Set(["600", "610", "611", "630", "648", "650", "651", "653", "655"]);
+const IMPRINT_TAGS = new Set(["260", "264"]);
 
 function firstTitle(record: MarcRecord): string {
   for (const tag of TITLE_TAGS) {
@@ -58,7 +61,7 @@ function formatOf(record: MarcRecord, fixed: string): ItemFormat {
 function yearOf(record: MarcRecord, fixed: string): number | null {
   const coded = fixed.slice(7, 11);
   if (/^(?:1\d|20)\d\d$/.test(coded)) return Number(coded);
-  const stated = fieldsOf(record, "260", "264").flatMap((field) => values(field, "c"));
+  const stated = valuesInAll(fieldsAmong(record, IMPRINT_TAGS), "c");
   const year = /(?<!\d)(?:1\d|20)\d\d(?!\d)/.exec(stated.join(" "));
   return year ? Number(year[0]) : null;
 }
@@ -87,18 +90,20 @@ function onlineUrlOf(record: MarcRecord, problems: Problem[]): string | null {
 function isbnsOf(record: MarcRecord, problems: Problem[]) {
   const fields = fieldsOf(record, "020");
   const own: string[] = [];
-  for (const value of fields.flatMap((field) => values(field, "a"))) {
+  for (const value of valuesInAll(fields, "a")) {
     const isbn = leadingIsbn(value);
     if (isbn) own.push(isbn);
     else problems.push(badIsbn(value));
   }
   // $z has the ISBNs of other bindings, such as the printed book's in the record of an e-book.
-  const others = fields.flatMap((field) => values(field, "z")).flatMap((z) => leadingIsbn(z) ?? []);
+  const others = valuesInAll(fields, "z").flatMap((z) => leadingIsbn(z) ?? []);
   return { isbn: own[0] ?? null, isbns: asIsbn13s([...own, ...others]) };
 }
 
 const namesOf = (record: MarcRecord) =>
-  [...fieldsOf(record, ...MAIN_NAME_TAGS), ...fieldsOf(record, ...ADDED_NAME_TAGS)].map(nameOf);
+  fieldsAmong(record, MAIN_NAME_TAGS).concat(fieldsAmong(record, ADDED_NAME_TAGS)).map(nameOf);
+
+const otherTitlesOf = (record: MarcRecord) => fieldsAmong(record, OTHER_TITLE_TAGS).map(titleOf);
 
 /** What a bibliographic record says of its title; undefined if it has none. */
 export function describeMarc(
@@ -113,9 +118,10 @@ export function describeMarc(
   const fixed = fieldOf(record, "008")?.text ?? "";
   const otherText = [
     firstValue(fieldOf(record, "245"), "c"),
-    ...[record, original].flatMap((form) => fieldsOf(form, ...OTHER_TITLE_TAGS).map(titleOf)),
+    ...otherTitlesOf(record),
+    ...otherTitlesOf(original),
     ...namesOf(original),
-    ...fieldsOf(record, "022").flatMap((field) => values(field, "a")),
+    ...valuesInAll(fieldsOf(record, "022"), "a"),
   ];
   return {
     sourceId,
@@ -125,7 +131,7 @@ export function describeMarc(
     ...isbnsOf(record, problems),
     format: formatOf(record, fixed),
     year: yearOf(record, fixed),
-    subjects: shortList(fieldsOf(record, ...SUBJECT_TAGS).map(subjectOf)),
+    subjects: shortList(fieldsAmong(record, SUBJECT_TAGS).map(subjectOf)),
     onlineUrl: onlineUrlOf(record, problems),
     otherText: shortList(otherText).map((text) => clip(text, MAX_NAME_LENGTH)),
   };

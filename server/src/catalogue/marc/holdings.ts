@@ -29,7 +29,8 @@ const shows = (field: Field, signs: Sign[]) =>
 /** The subfields' values in the order of `codes`. */
 function label(field: Field | undefined, codes: string, separator = " "): string {
   const parts = field ? subfields(field, codes) : [];
-  if (parts.length > 1) parts.sort((a, b) => codes.indexOf(a.code) - codes.indexOf(b.code));
+  if (parts.length < 2) return clip(parts[0]?.value ?? "", MAX_LABEL_LENGTH);
+  parts.sort((a, b) => codes.indexOf(a.code) - codes.indexOf(b.code));
   return clip([...new Set(parts.map(({ value }) => value))].join(separator), MAX_LABEL_LENGTH);
 }
 

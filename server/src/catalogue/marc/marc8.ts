@@ -22,6 +22,9 @@ function lookUp(set: number, code: number): [number, 0 | 1] | undefined {
   return table?.[code] ?? table?.[code ^ 0x80];
 }
 
+/** Basic Latin is ASCII, so a run of these bytes needs no table. */
+const isPrintable = (byte = 0) => byte >= SPACE && byte < 0x7f;
+
 function readEscape(bytes: Buffer, at: number) {
   const [sequence = "", lead = ""] =
     /^(\$?[(,)-]?)!?[0-~]/.exec(bytes.toString("latin1", at + 1, at + 5)) ?? [];
@@ -57,6 +60,10 @@ export function decodeMarc8(bytes: Buffer): string {
       accents = "";
       if (byte === FIELD_END) [lower, upper] = [BASIC_LATIN, EXTENDED_LATIN];
       at += length;
+    } else if (lower === BASIC_LATIN && !accents && isPrintable(byte)) {
+      const start = at;
+      while (isPrintable(bytes[at])) at++;
+      text += bytes.toString("latin1", start, at);
     } else {
       const set = byte === SPACE ? BASIC_LATIN : byte < 0x80 ? lower : upper;
       const length = set === EAST_ASIAN ? Math.min(3, bytes.length - at) : 1;

@@ -36,11 +36,20 @@ export function subfields({ text }: Field, codes: string): Subfield[] {
 export const values = (field: Field, codes: string) =>
   subfields(field, codes).map(({ value }) => value);
 
+export function valuesInAll(fields: Field[], codes: string): string[] {
+  const found: string[] = [];
+  for (const field of fields) for (const { value } of subfields(field, codes)) found.push(value);
+  return found;
+}
+
 export const firstValue = (field: Field | undefined, code: string) =>
   (field && subfields(field, code)[0]?.value) ?? "";
 
-export const fieldsOf = ({ fields }: MarcRecord, ...tags: string[]) =>
-  fields.filter(({ tag }) => tags.includes(tag));
+export const fieldsOf = ({ fields }: MarcRecord, tag: string) =>
+  fields.filter((field) => field.tag === tag);
+
+export const fieldsAmong = ({ fields }: MarcRecord, tags: Set<string>) =>
+  fields.filter(({ tag }) => tags.has(tag));
 
 export const fieldOf = ({ fields }: MarcRecord, tag: string) =>
   fields.find((field) => field.tag === tag);

@@ -17,11 +17,12 @@ export function keyOf(groups: string[][]): string {
   return key || groups.flat().join("");
 }
 
-export function keyWithoutArticle([first = [], ...rest]: string[][]): string | undefined {
-  const [article = "", ...joined] = first;
+export function keyWithoutArticle(groups: string[][]): string | undefined {
+  const first = groups[0] ?? [];
+  const article = first[0] ?? "";
   // "L'été" and "al-Kitāb" begin with an article; "A.I." and "De-escalation" do not.
-  const isArticle = ARTICLES.has(article) && (!joined.length || ["l", "al"].includes(article));
-  return (isArticle && keyOf([joined, ...rest])) || undefined;
+  const isArticle = ARTICLES.has(article) && (first.length === 1 || ["l", "al"].includes(article));
+  return (isArticle && keyOf([first.slice(1), ...groups.slice(1)])) || undefined;
 }
 
 /** The ways in which someone who knows the title may type it, given its words. */
@@ -31,5 +32,7 @@ export function exactKeys(title: string, groups: string[][]): string[] {
   const forms = [groups];
   if (plain !== title) forms.push(wordGroups(plain));
   if (main !== plain) forms.push(wordGroups(main));
-  return forms.flatMap((form) => [keyOf(form), keyWithoutArticle(form) ?? ""]).filter(Boolean);
+  const keys: string[] = [];
+  for (const form of forms) keys.push(keyOf(form), keyWithoutArticle(form) ?? "");
+  return keys.filter(Boolean);
 }

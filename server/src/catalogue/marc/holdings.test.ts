@@ -41,12 +41,14 @@ it("reads Sirsi's states, and volumes out of shelf marks that differ in them", a
     "999    $a QA76 .J7 v.2 $i B $l LOST-NRO",
     "999    $a QA76 .J7 v.2 c.2 $i C $l WITHDRAWN",
     "999    $a QA76 .J7 $i D $l CLOSTER $r Y",
+    "999    $a QA76 .J7 $i E $l CLOSTER-LOST",
   );
   expect(copies).toMatchObject([
     { volume: "v.1", status: "on_loan" },
     { volume: "v.2", status: "missing" },
     { volume: "v.2", loanable: false },
     { volume: "", status: "available", loanable: true },
+    { status: "missing" },
   ]);
 });
 
@@ -61,10 +63,16 @@ it("does not take Sirsi's copy number for Koha's record id", async () => {
 it("reads Evergreen's copies", async () => {
   const { copies } = await read(
     "evergreen",
-    "852 4  $b BR1 $b BR1 $c Stacks $j 780 B $p 1 $x nonreference $x noncirculating $s Checked out",
+    "852 4  $b BR1 $b BR1 $c Stacks $j 780 B $p 1 $x noncirculating $s Checked out",
+    "852 4  $p 2 $s Available $x nonreference $z Note: ordered to replace a lost copy",
+    "852 4  $p 3 $s Long Overdue",
+    "852 4  $p 4 $s Available $x reference",
   );
   expect(copies).toMatchObject([
     { location: "BR1, Stacks", shelfMark: "780 B", status: "on_loan", loanable: false },
+    { status: "available", loanable: true },
+    { status: "on_loan", loanable: true },
+    { status: "available", loanable: false },
   ]);
 });
 
@@ -79,7 +87,7 @@ it("finds an 876's shelf mark in the 852 that it is linked to", async () => {
 });
 
 it("follows a mapping file, and names what is wrong with one", async () => {
-  const mapping = { field: "945", barcode: "i", missing: [{ subfields: "s", words: ["m"] }] };
+  const mapping = { field: "945", barcode: "i", missing: [{ subfields: "s", words: ["M"] }] };
   const { copies } = await read(fileWith(JSON.stringify(mapping)), "945    $i 9 $s m");
   expect(copies).toMatchObject([{ barcode: "9", status: "missing" }]);
   await expect(read(fileWith('{"field":"945"}'))).rejects.toThrow("barcode");

@@ -14,15 +14,19 @@ import {
 } from "./marcRecord";
 
 /** A word counts at the start of any word of the value: "lost" is in LOST-NRO, not in CLOSTER. */
-function hasWord(value: string, word: string): boolean {
-  const at = value.toLowerCase().indexOf(word.toLowerCase());
-  return at === 0 || (at > 0 && !/\p{L}/u.test(value.charAt(at - 1)));
+function hasAnyWord(value: string, words: string[]): boolean {
+  const text = value.toLowerCase();
+  return words.some((word) => {
+    let at = text.indexOf(word);
+    while (at > 0 && /\p{L}/u.test(text.charAt(at - 1))) at = text.indexOf(word, at + 1);
+    return at >= 0;
+  });
 }
 
 const shows = (field: Field, signs: Sign[]) =>
   signs.some(({ subfields: codes, words }) =>
     values(field, codes).some((value) =>
-      words ? words.some((word) => hasWord(value, word)) : !/^[0-]+$/.test(value),
+      words ? hasAnyWord(value, words) : !/^[0-]+$/.test(value),
     ),
   );
 

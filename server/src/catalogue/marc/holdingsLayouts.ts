@@ -7,7 +7,10 @@ const code = z.string().length(1);
 const codes = z.string().regex(/^\w*$/, "Expected subfield codes, such as kjm").default("");
 
 /** Holds if one of the subfields has one of the words or, with no words given, is set and not 0. */
-const sign = z.strictObject({ subfields: codes, words: z.array(z.string().min(1)).optional() });
+const sign = z.strictObject({
+  subfields: codes,
+  words: z.array(z.string().min(1).toLowerCase()).optional(),
+});
 const signs = z.array(sign).default([]);
 
 const layoutSchema = z.strictObject({
@@ -33,7 +36,7 @@ export type Sign = z.output<typeof sign>;
 type Preset = z.input<typeof layoutSchema>;
 
 const MISSING = ["lost", "missing", "claim"];
-const ON_LOAN = ["checkedout", "checked out", "on loan", "loaned", "transit", "holds"];
+const ON_LOAN = ["checkedout", "checked out", "on loan", "loaned", "overdue", "transit", "holds"];
 const OUT_OF_STOCK = ["withdrawn", "discard", "order", "cancl", "bindery", "repair", "damaged"];
 const READ_HERE = ["reference", "noncirc", "non-circ", "library use", "supervised", "internet"];
 
@@ -74,10 +77,11 @@ const PRESET_DATA = {
     shelfMark: "kjhim",
     location: "bc",
     volumeInShelfMark: true,
-    ...statusIn("sz"),
+    // Not $z, which has notes such as "replaces a lost copy".
+    ...statusIn("s"),
     notForLoan: [
-      { subfields: "sz", words: OUT_OF_STOCK },
-      { subfields: "x", words: ["noncirc"] },
+      { subfields: "s", words: OUT_OF_STOCK },
+      { subfields: "x", words: READ_HERE },
     ],
     recordId: { field: "901", subfield: "c" },
   },

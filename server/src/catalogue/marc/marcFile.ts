@@ -11,7 +11,17 @@ function noTitle(record: MarcRecord): Problem {
   return { code: "no_title", message: `The record has no title in 245${unimarc}` };
 }
 
+/** By leader/06. Such records may have a title in 130, yet describe nothing that can be borrowed. */
+function otherKindOf({ leader }: MarcRecord): string | undefined {
+  if (leader[6] === "z") return "an authority record";
+  if (/[uvxy]/.test(leader.charAt(6)))
+    return "a holdings record; export copies inside their titles' records";
+}
+
 function exportedRecordOf(record: MarcRecord, layout: HoldingsLayout): ExportedRecord {
+  const otherKind = !fieldOf(record, "245") && otherKindOf(record);
+  if (otherKind)
+    return { copies: [], problems: [{ code: "no_title", message: `This is ${otherKind}` }] };
   const problems: Problem[] = [];
   const description = describeMarc(record, sourceIdOf(record, layout), problems);
   if (!description) problems.push(noTitle(record));

@@ -42,6 +42,19 @@ describe("ISO 2709", () => {
     expect(await titlesIn(file)).toEqual(["A", "damaged_record", "damaged_record", "B"]);
   });
 
+  it("leaves out authority and holdings records, and says what they are", async () => {
+    const file = fileWith(
+      iso2709Of(["130  0 $a Bible"], { type: "z " }),
+      iso2709Of(["004 1", "852    $p A"], { type: "x " }),
+    );
+    expect(await recordsIn(file)).toEqual(
+      ["authority", "holdings"].map((kind) => ({
+        copies: [],
+        problems: [{ code: "no_title", message: expect.stringContaining(kind) }],
+      })),
+    );
+  });
+
   it("reads a record that has outgrown the format's 99,999 bytes", async () => {
     const items = Array.from({ length: 9000 }, (_, i) => `952    $p B${i} $o 050 NAT`);
     const [record] = await recordsIn(fileWith(iso2709Of(["245 00 $a Nature", ...items])));

@@ -103,7 +103,10 @@ export async function openCatalogueFile(
   if (!start.trimStart().startsWith("<")) return csvFile(start, readText);
 
   checkXmlEnding(start, new TextDecoder(glance.encoding).decode(tail));
-  // Text that does not decode must be refused before anything has changed.
-  for await (const text of readText()) void text;
-  return marcFile((progress) => splitMarcXml(readText(progress)), parseMarcXml, layout);
+  return {
+    ...marcFile((progress) => splitMarcXml(readText(progress)), parseMarcXml, layout),
+    async check() {
+      for await (const decoded of readText()) void decoded;
+    },
+  };
 }

@@ -47,6 +47,8 @@ export interface Entry {
 export interface CatalogueFile {
   /** A CSV has a row for each copy, so a title that comes again is no surprise there. */
   oneRowPerCopy: boolean;
+  /** Reads the file through for faults of the whole, so that they are found before any change. */
+  check?(): Promise<void>;
   entries(onBytesRead: (bytes: number) => void): AsyncIterable<Entry>;
   /** Of the MARC records read so far. */
   barcodes?: BarcodeTally;

@@ -36,7 +36,6 @@ async function* dataRows(text: AsyncIterable<string>, header: Header) {
   }
 }
 
-/** Reads the file through, so that a fault of the whole file is found before anything changes. */
 async function checkWhole(readText: ReadText, header: Header) {
   let ending = "";
   async function* text() {
@@ -63,14 +62,14 @@ function misaligned(count: number, { cells, delimiter }: Header): ExportedRecord
   return { copies: [], problems: [{ code: "damaged_record", message }] };
 }
 
-export async function csvFile(start: string, readText: ReadText): Promise<CatalogueFile> {
+export function csvFile(start: string, readText: ReadText): CatalogueFile {
   const header = findHeader(start);
-  await checkWhole(readText, header);
   const { columns } = header;
   const [titleAt = 0] = columns.get("title") ?? [];
   const [idAt = -1] = columns.get("recordId") ?? [];
   return {
     oneRowPerCopy: true,
+    check: () => checkWhole(readText, header),
     async *entries(onBytesRead) {
       let above: string[] = [];
       for await (const { position, cells } of dataRows(readText(onBytesRead), header)) {

@@ -34,7 +34,9 @@ export async function* readBatches(
   { path, wanted, ...options }: Reading,
   { reader, readers }: Seat = { reader: 0, readers: 1 },
 ): AsyncGenerator<Batch> {
-  const { entries, oneRowPerCopy, barcodes } = await openCatalogueFile(path, options);
+  const { check, entries, oneRowPerCopy, barcodes } = await openCatalogueFile(path, options);
+  // Once is enough, since nothing is written before the first reader's first batch.
+  if (reader === 0 && !wanted) await check?.();
   let records: PreparedRecord[] = [];
   let [passed, rows, bytesRead] = [0, 0, 0];
   for await (const entry of entries((bytes) => (bytesRead = bytes))) {

@@ -16,6 +16,7 @@ export function fileWith(...parts: (string | Uint8Array)[]): string {
 
 export async function recordsIn(path: string, options: ReadOptions = {}) {
   const file = await openCatalogueFile(path, options);
+  await file.check?.();
   const records: ExportedRecord[] = [];
   for await (const entry of file.entries(() => undefined)) records.push(entry.read());
   return records;

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { prebuilt } from "../prebuilt";
 import type { Db } from "../store";
 import { fts5Query, isGathered } from "./fts5Query";
-import { nextRankIn, rankOf, SERIALS } from "./rank";
+import { nextRankIn, SERIALS } from "./rank";
 import { hasYears, isNarrowed, narrowedBy, type Selection } from "./textIndex";
 
 /** Matches that one statement tries against the filters: a few milliseconds of the server's time. */
@@ -20,15 +20,10 @@ const matches = prebuilt((db, query: string, from: number, limit: number) => ({
 }));
 
 /** Long titles are likelier to have all of several words, so a count that starts there ends sooner. */
-const LONG_TITLES = rankOf(8, 9999, 0);
-
 const matchCount = prebuilt((db, query: string, upTo: number) => ({
   compile: () =>
     sql<{ count: number }>`select count(*) as count from (
-      select 1 from words where words match ${query} and rowid >= ${sql.lit(LONG_TITLES)}
-      union all
-      select 1 from words where words match ${query} and rowid < ${sql.lit(LONG_TITLES)}
-      limit ${upTo})`.compile(db),
+      select 1 from words where words match ${query} order by rowid desc limit ${upTo})`.compile(db),
 }));
 
 /** Filters may refuse a million matches in a row, so other calls get a turn between slices. */

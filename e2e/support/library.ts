@@ -85,8 +85,6 @@ export async function startLibrary({ catalogue, settings, now = START }: Library
   };
 }
 
-export type RunningLibrary = Awaited<ReturnType<typeof startLibrary>>;
-
 /** The demo library in a folder of its own, on the real clock. */
 export async function startDemo() {
   const clients = clientsOf(await startServer(["demo", "--data", await scratchFolder()]));

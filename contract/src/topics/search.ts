@@ -22,11 +22,12 @@ export type ItemSummary = z.output<typeof itemSummarySchema>;
 
 /** Counting stops here; more matches are shown as "1,000+". */
 export const MAX_COUNTED_MATCHES = 1000;
+export const MAX_QUERY_LENGTH = 1000;
 
 const year = z.coerce.number<number>().int().min(-9999).max(9999);
 
 const searchQuery = pageQuery.extend({
-  q: text(0, 1000).default(""),
+  q: text(0, MAX_QUERY_LENGTH).default(""),
   format: z.enum(ITEM_FORMATS).optional(),
   yearFrom: year.optional(),
   yearTo: year.optional(),

@@ -50,6 +50,10 @@ export const DEFAULT_SETTINGS: Settings = {
   hours: "",
 };
 
+/** A library that means UTC has it by its full name, which tells it from one that has not chosen. */
+export const asChosenZone = (zone: string) =>
+  zone === DEFAULT_SETTINGS.timeZone ? "Etc/UTC" : zone;
+
 const { shape } = settingsSchema;
 
 export const settingsChange = settingsSchema

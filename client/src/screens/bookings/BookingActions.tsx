@@ -5,12 +5,14 @@ import { ButtonRow } from "../../components/buttons/ButtonRow";
 import { ConfirmButton } from "../../components/buttons/ConfirmButton";
 import { showToast } from "../../components/overlays/toast";
 import { useAction } from "../../hooks/useAction";
+import { useNow } from "../../hooks/useNow";
 import { useAppNavigation } from "../../routes/navigation";
 import { bookingsApi } from "../../services/bookings";
 
 export function BookingActions({ booking }: { booking: OwnBooking }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const now = useNow();
   const { endpoints } = bookingsApi;
   const checkIn = useAction(endpoints.checkInToBooking);
   const extend = useAction(endpoints.extendBooking, {
@@ -29,6 +31,7 @@ export function BookingActions({ booking }: { booking: OwnBooking }) {
     <>
       {status === "booked" && (
         <Button
+          variant={now < Date.parse(booking.checkInFrom) ? "outlined" : "filled"}
           label={t("bookings.checkIn")}
           icon="login"
           action={checkIn}

@@ -22,7 +22,7 @@ export function GridFilters({ wishes, onChange, withPeople }: GridFiltersProps) 
   const setTime = (time: string) => onChange({ ...wishes, time });
   return (
     <View className="flex-row flex-wrap items-end gap-2">
-      <View className="min-w-32 max-w-xs flex-1">
+      <View className="min-w-32 max-w-md flex-1">
         <DateField
           label={t("bookings.freeAt")}
           mode="time"

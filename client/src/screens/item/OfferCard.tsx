@@ -48,6 +48,22 @@ export function OfferCard({ itemId, offer, copies }: Props) {
 
   return (
     <>
+      <RowGroup
+        rows={[
+          loan && {
+            icon: "library-books",
+            label: t("item.yourLoan"),
+            detail: t("loans.due", { when: format.dateTime(loan.dueAt) }),
+            onPress: () => navigate("Loan", { id: loan.id }, { pop: true }),
+          },
+          reservation && {
+            icon: "bookmark",
+            label: t("item.yourReservation"),
+            chip: chipOf(reservation),
+            onPress: () => navigate("Reservation", { id: reservation.id }, { pop: true }),
+          },
+        ]}
+      />
       <Card>
         <View className="flex-row gap-3">
           <Icon name={withinReach ? "check-circle" : notForLoan ? "local-library" : "schedule"} />
@@ -78,22 +94,6 @@ export function OfferCard({ itemId, offer, copies }: Props) {
           />
         )}
       </Card>
-      <RowGroup
-        rows={[
-          loan && {
-            icon: "library-books",
-            label: t("item.yourLoan"),
-            detail: t("loans.due", { when: format.dateTime(loan.dueAt) }),
-            onPress: () => navigate("Loan", { id: loan.id }, { pop: true }),
-          },
-          reservation && {
-            icon: "bookmark",
-            label: t("item.yourReservation"),
-            chip: chipOf(reservation),
-            onPress: () => navigate("Reservation", { id: reservation.id }, { pop: true }),
-          },
-        ]}
-      />
     </>
   );
 }

@@ -11,7 +11,7 @@ const GROUPS = [
   {
     title: undefined,
     rows: [
-      ["LibraryCard", "credit-card"],
+      ["LibraryCard", "badge"],
       ["Notices", "notifications"],
     ],
   },

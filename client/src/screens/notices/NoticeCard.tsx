@@ -31,9 +31,11 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress: () =>
           {t(`notices.times.${kind}`, { time: format.dateTime(at) })}
         </AppText>
       )}
-      <AppText variant="small" tone="muted">
-        {t("notices.received", { time: format.dateTime(createdAt) })}
-      </AppText>
+      {at !== createdAt && (
+        <AppText variant="small" tone="muted">
+          {t("notices.received", { time: format.dateTime(createdAt) })}
+        </AppText>
+      )}
     </ListCard>
   );
 }

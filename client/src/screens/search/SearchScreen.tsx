@@ -1,4 +1,4 @@
-import { cleanIsbn } from "@library-patron/contract";
+import { cleanIsbn, MAX_QUERY_LENGTH, type ItemSummary } from "@library-patron/contract";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +18,7 @@ import { countFilters, type Filters } from "./filters";
 import { FilterSummary } from "./FilterSummary";
 import { ResultCard } from "./ResultCard";
 
-const MAX_QUERY_LENGTH = 1000;
+const renderRow = (item: ItemSummary) => <ResultCard item={item} />;
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function SearchScreen() {
         listKey={JSON.stringify([q, filters])}
         rowsOf={resultsOf}
         keyOf={({ id }) => id}
-        renderRow={(item) => <ResultCard item={item} />}
+        renderRow={renderRow}
         pinned={
           <>
             <View className="flex-row items-center gap-1">

@@ -18,21 +18,8 @@ import { offersOn } from "./offers";
 export const loadItem = ({ db }: Scope, id: string): Promise<ItemRow> =>
   db.selectFrom("items").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
 
-type Described = Pick<
-  ItemRow,
-  | "id"
-  | "title"
-  | "originalTitle"
-  | "authors"
-  | "subjects"
-  | "isbn"
-  | "format"
-  | "year"
-  | "onlineUrl"
->;
-
 export function itemSummary(
-  item: Described,
+  item: ItemRow,
   counts: Pick<ItemSummary, "copyCount" | "availableCount">,
 ): ItemSummary {
   return {

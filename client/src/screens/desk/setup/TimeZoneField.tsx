@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from "@library-patron/contract";
+import { asChosenZone, DEFAULT_SETTINGS } from "@library-patron/contract";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/buttons/Button";
@@ -7,8 +7,6 @@ import { FormText } from "../../../components/forms/FormText";
 import type { SettingsForm } from "./useSettingsForm";
 
 const UNSET = DEFAULT_SETTINGS.timeZone;
-/** The same zone by its full name, which tells the set-up checklist that it was chosen. */
-const CHOSEN_UTC = "Etc/UTC";
 
 export function TimeZoneField({ form }: { form: SettingsForm }) {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ export function TimeZoneField({ form }: { form: SettingsForm }) {
           <Button
             variant="outlined"
             label={t("desk.settings.keepUtc")}
-            onPress={() => choose(CHOSEN_UTC)}
+            onPress={() => choose(asChosenZone(UNSET))}
           />
         )}
       </ButtonRow>

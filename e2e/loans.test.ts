@@ -223,7 +223,7 @@ test("Home leads with what is overdue, ready and due soon, in German too", async
 
   await patron.call(loanCalls.requestReturn, { params: { id: loans[0]?.id ?? "" } });
   const german = await openApp(library, { as: patron, language: "de" });
-  await see(card(german, "Dune"), "Rückgabe angemeldet");
+  await see(card(german, "Dune"), "Rückgabe angekündigt");
   await inspect(german, "home-german");
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from "playwright-core";
 
 /** Runs in the page, so it can use nothing from outside itself. */
-function findFaults(wholeWords: boolean): string[] {
+function findFaults(): string[] {
   const CONTROLS = "button, [role=button], [role=link], [role=tab], [role=radio], [role=switch]";
   const shown = (selector: string) =>
     [...document.querySelectorAll(selector)].filter(
@@ -54,6 +54,10 @@ function findFaults(wholeWords: boolean): string[] {
     element.scrollHeight > element.clientHeight + 1 &&
     element.clientHeight < innerHeight / 3;
 
+  // A browser shows such text, but on a phone it is an error.
+  const hasBareText = (element: Element) =>
+    !element.closest("[dir=auto]") && [...element.childNodes].some((node) => node instanceof Text);
+
   const report = (fault: string, elements: Element[]) =>
     elements.map((each) => `${fault}: ${(each.textContent || each.outerHTML).slice(0, 100)}`);
   const texts = shown("[dir=auto]");
@@ -63,11 +67,10 @@ function findFaults(wholeWords: boolean): string[] {
       [...texts, ...shown(`${CONTROLS}, input`)].filter(leavesWindow),
     ),
     ...report("Clipped", texts.filter(isClipped)),
-    ...report("Split word", wholeWords ? texts.filter(splitsWord) : []),
+    ...report("Split word", texts.filter(splitsWord)),
+    ...report("Text outside a Text", shown("div, button").filter(hasBareText)),
     ...report("Too little room to scroll", shown("div").filter(isSqueezed)),
   ];
 }
 
-/** What does not fit. In large text a word may be wider than a phone, so there it may be split. */
-export const layoutFaults = (page: Page, { textScale = 1 } = {}): Promise<string[]> =>
-  page.evaluate(findFaults, textScale === 1);
+export const layoutFaults = (page: Page): Promise<string[]> => page.evaluate(findFaults);

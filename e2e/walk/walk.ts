@@ -51,7 +51,7 @@ async function visit(demo: Demo, visitor: Visitor, stops: Stop[], condition: Con
     if (act) await act(page, texts).then(() => settle(page));
 
     expect.soft(await page.getByText(texts.common.loadFailed).count(), label).toBe(0);
-    const faults = [...(await layoutFaults(page, condition)), ...(await accessibilityFaults(page))];
+    const faults = [...(await layoutFaults(page)), ...(await accessibilityFaults(page))];
     expect.soft(faults, label).toEqual([]);
     await photographWhole(page, label);
     if (act) await page.goto("/");

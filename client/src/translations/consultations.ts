@@ -52,7 +52,7 @@ export const de: typeof en = {
   keep: "Behalten",
   cancelled: "Beratung abgesagt",
   cancelBy: "Absage möglich bis {{time}}",
-  manage: "Beratungstermine",
+  manage: "Beratungs\u00adtermine",
   offer: "Termin anbieten",
   withdrawTitle: "Diesen Termin löschen?",
   refusals: {

@@ -316,7 +316,7 @@ export const de: typeof en = {
     clear: "Liste leeren",
   },
   checkIn: {
-    title: "Zurücknehmen",
+    title: "Zurück\u00adnehmen",
     hint: "Zum Verleihen hier zuerst den Ausweis scannen.",
     ready: "Bereit zum Scannen",
     readyText: "Scannen Sie die Rückgaben nacheinander. Zu jeder steht hier, wohin sie gehört.",
@@ -365,8 +365,8 @@ export const de: typeof en = {
   },
   standing: {
     title: "Konto",
-    verifyHint: "Sie haben den Lichtbildausweis gesehen",
-    withCard: "Sie haben Lichtbildausweis und Karte {{cardNumber}} gesehen",
+    verifyHint: "Sie haben den Lichtbild\u00adausweis gesehen",
+    withCard: "Sie haben Lichtbild\u00adausweis und Karte {{cardNumber}} gesehen",
     grant: {
       title: "{{name}} zum Personal hinzufügen?",
       message: "Das Personal sieht alle Ausleihen und kann Einstellungen und Rollen ändern.",
@@ -466,7 +466,7 @@ export const de: typeof en = {
     by: {
       patron: "Nutzerkonto",
       staff: "Personal",
-      drop_point: "Rückgabestation",
+      drop_point: "Rückgabe\u00adstation",
       sensor: "Sensor-Gateway",
       system: "Automatisch",
     },
@@ -475,7 +475,7 @@ export const de: typeof en = {
       renewed: "Verlängert",
       return_requested: "Rückgabe angekündigt",
       return_withdrawn: "Ankündigung zurückgezogen",
-      checked_in: "Zurückgenommen",
+      checked_in: "Zurück\u00adgenommen",
       written_off: "Als verloren ausgebucht",
       marked_missing: "Als vermisst markiert",
       found: "Gefunden",
@@ -505,7 +505,10 @@ export const de: typeof en = {
     name: "Name",
     nameHint: "Zum Beispiel Rückgabebox am Nordeingang",
     role: "Art des Geräts",
-    may: { drop_point: "Kann nur Exemplare zurücknehmen", sensor: "Kann nur Messwerte senden" },
+    may: {
+      drop_point: "Kann nur Exemplare zurück\u00adnehmen",
+      sensor: "Kann nur Messwerte senden",
+    },
     issue: "Token ausstellen",
     issued: "Ausgestellt am {{date}}",
     once: "Übertragen Sie es jetzt in das Gerät. Es wird nicht noch einmal angezeigt.",

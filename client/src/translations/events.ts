@@ -52,7 +52,7 @@ export const de: typeof en = {
   joinWaitlist: "Auf die Warteliste",
   leave: "Abmelden",
   leaveTitle: "Ihren Platz aufgeben?",
-  manage: "Veranstaltungen bearbeiten",
+  manage: "Veran\u00adstaltungen bearbeiten",
   add: "Veranstaltung hinzufügen",
   name: "Titel",
   description: "Beschreibung",

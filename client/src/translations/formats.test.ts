@@ -5,12 +5,12 @@ const formatsIn = (timeZone: string, language = "en") =>
 const berlin = formatsIn("Europe/Berlin");
 
 it("writes an instant on the library's wall clock", () => {
-  expect(berlin.dateTime("2027-03-31T22:30:00Z")).toMatch(/^Thu,? 1 Apr, 00:30$/);
+  expect(berlin.dateTime("2027-03-31T22:30:00Z")).toBe("Thu 1 Apr, 00:30");
   expect(berlin.isoDate("2027-03-31T22:30:00Z")).toBe("2027-04-01");
 });
 
 it("names the year only when it is another", () => {
-  expect(berlin.day("2026-12-31T22:59:00Z")).toContain("2026");
+  expect(berlin.day("2026-12-31T22:59:00Z")).toBe("Thu 31 Dec 2026");
   expect(berlin.day("2026-12-31T23:00:00Z")).not.toMatch(/202\d/);
 });
 

@@ -32,6 +32,8 @@ export function createFormats({ language, timeZone, currency, thisYear }: Format
   const custom = (when: When, options: Intl.DateTimeFormatOptions) =>
     formatter(locale, { ...options, timeZone: isCalendarDate(when) ? "UTC" : timeZone })
       .format(new Date(when))
+      // English sets the weekday off with a comma only where there is a year.
+      .replace(/^(\w+),/, "$1")
       // German writes "8. Jan.", which reads as the end of a sentence where a line breaks in it.
       .replace(/(\d\.) /, "$1\u00a0");
 

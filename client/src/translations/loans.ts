@@ -83,9 +83,9 @@ export const de: typeof en = {
   renewCount: "Bisherige Verlängerungen",
   renew: "Verlängern",
   renewed: "Verlängert bis {{when}}: {{title}}",
-  renewsTo: "Verlängerbar bis {{when}}",
-  renewalsLeft_one: "noch {{count}} Verlängerung",
-  renewalsLeft_other: "noch {{count}} Verlängerungen",
+  renewsTo: "Verlängerung bis {{when}}",
+  renewalsLeft_one: "Noch {{count}} Verlängerung",
+  renewalsLeft_other: "Noch {{count}} Verlängerungen",
   cannotRenew: {
     loan_closed: "Ausleihe beendet",
     return_pending: "Zum Verlängern Rückgabe zurückziehen",
@@ -110,7 +110,7 @@ export const de: typeof en = {
   notRenewed: "Nicht verlängert",
   unconfirmed: "Nicht bestätigt",
   return: "Rückgabe",
-  returnRequested: "Rückgabe angemeldet",
+  returnRequested: "Rückgabe angekündigt",
   returnNoted: "Bringen Sie „{{title}}“ nun zu einer Rückgabestation oder zur Theke.",
   yoursUntilScanned:
     "Es bleibt auf Ihrem Konto, bis es an einer Rückgabestation oder der Theke gescannt wird.",

@@ -16,7 +16,7 @@ export const en = {
     overdue: "Overdue",
     return_confirmed: "Return confirmed",
     booking_cancelled: "Booking cancelled",
-    consultation_cancelled: "Consultation cancelled",
+    consultation_cancelled: "Consul\u00adtation cancelled",
     event_cancelled: "Event cancelled",
     event_changed: "Event's time or place changed",
     event_seat: "Seat from the waitlist",

@@ -104,7 +104,7 @@ export const de: typeof en = {
   },
   refunded: "{{amount}} erstattet",
   cancel: "Auftrag stornieren",
-  queue: "Druckwarteschlange",
+  queue: "Druck\u00adwarte\u00adschlange",
   queueEmpty: "Es wartet kein Druckauftrag",
   automatic: "Aufträge gehen von selbst an den Drucker. Greifen Sie nur ein, wenn einer hängt.",
   byHand: "Kein Drucker ist verbunden. Öffnen und drucken Sie jeden Auftrag und haken Sie ihn ab.",

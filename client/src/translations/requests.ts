@@ -19,7 +19,6 @@ export const en = {
   reason: "Reason",
   format: "Format",
   anyFormat: "Any",
-  formats: { book: "Book", ebook: "E-book", journal: "Journal", media: "Media" },
   status: {
     submitted: "Submitted",
     approved: "Approved",
@@ -30,7 +29,7 @@ export const en = {
   yours: "Your requests",
   none: "No requests yet",
   noneText: "Can't find something in the catalogue? Ask for it above.",
-  queue: "Requests and recommendations",
+  queue: "Requests and recommen\u00addations",
   queueEmpty: "No requests with this status",
   from: "From",
   noteToPatron: "Note to the patron",
@@ -64,7 +63,6 @@ export const de: typeof en = {
   reason: "Begründung",
   format: "Format",
   anyFormat: "Egal",
-  formats: { book: "Buch", ebook: "E-Book", journal: "Zeitschrift", media: "Medien" },
   status: {
     submitted: "Eingereicht",
     approved: "Genehmigt",

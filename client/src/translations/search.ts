@@ -28,7 +28,7 @@ export const en = {
 
 export const de: typeof en = {
   field: "Im Katalog suchen",
-  placeholder: "Titel, Name oder ISBN",
+  placeholder: "Titel, Name, ISBN",
   start: "Wonach suchen Sie?",
   startText: "Tippen Sie Titel, Namen oder Thema ein, oder scannen Sie die ISBN auf dem Umschlag.",
   scan: "ISBN scannen",
@@ -51,6 +51,6 @@ export const de: typeof en = {
   anyFormat: "Alle",
   yearFrom: "Ab Jahr",
   yearTo: "Bis Jahr",
-  availableOnly: "Jetzt verfügbar",
+  availableOnly: "Jetzt ver\u00adfügbar",
   showResults: "Treffer zeigen",
 };

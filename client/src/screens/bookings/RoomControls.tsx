@@ -51,12 +51,13 @@ export function RoomControls({ booking }: { booking: Booking }) {
           />
         ))}
         <View className="py-2 pl-4 pr-3">
-          {" "}
           <Stepper
             {...AC_RANGE}
             label={t("bookings.ac")}
             value={degrees}
-            text={valueOf("ac") === null ? "°C" : `${format.number(degrees, 1)} °C`}
+            text={
+              valueOf("ac") === null ? t("bookings.acNotSet") : `${format.number(degrees, 1)} °C`
+            }
             disabled={command.disabled}
             onChange={(value) => send({ device: "ac", value })}
           />

@@ -48,7 +48,7 @@ export function RequestCard({ request, footer }: Props) {
         <Fact label={t("requests.neededBy")} value={neededBy && day(neededBy)} />
         <Fact
           label={t("requests.format")}
-          value={format ? t(`requests.formats.${format}`) : request.format}
+          value={format ? t(`item.formats.${format}`) : request.format}
         />
         <Fact label={t("requests.reason")} value={request.reason} />
         <Fact label={t("requests.notes")} value={request.notes} />

@@ -91,7 +91,7 @@ export function RequestForm({ sought }: { sought: { title: string; isbn: string 
             chips
             options={[
               { value: "", label: t("requests.anyFormat") },
-              ...ITEM_FORMATS.map((value) => ({ value, label: t(`requests.formats.${value}`) })),
+              ...ITEM_FORMATS.map((value) => ({ value, label: t(`item.formats.${value}`) })),
             ]}
           />
           <FormText key="reason" {...optional("reason")} multiline />

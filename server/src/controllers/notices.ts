@@ -6,7 +6,10 @@ import {
   type Notice,
   type NoticeKind,
 } from "@library-patron/contract";
+import type { Selectable } from "kysely";
 import { newId } from "../models/ids";
+import { prebuilt } from "../models/prebuilt";
+import type { Tables } from "../models/tables";
 import { countRows } from "./counting";
 import type { CallerScope, Scope } from "./library";
 
@@ -18,33 +21,35 @@ export interface News {
   at?: number;
 }
 
-/** Tells a patron, unless they turned that kind off. It replaces older news of the same subject. */
-export async function notify(scope: Scope, news: News): Promise<void> {
-  const { db, now } = scope;
-  const notice = { ...news, id: newId(), at: news.at ?? null, createdAt: now, readAt: null };
-  const ifWanted = db
-    .selectFrom("users")
-    .select((eb) => Object.entries(notice).map(([column, value]) => eb.val(value).as(column)))
-    .where("id", "=", news.userId)
-    .where("mutedNotices", "not like", `%"${news.kind}"%`);
-  const told = await db
+const insertUnlessMuted = prebuilt((db, notice: Selectable<Tables["notices"]>, muted: string) =>
+  db
     .insertInto("notices")
     .columns(Object.keys(notice) as (keyof typeof notice)[])
-    .expression(ifWanted)
+    .expression(
+      db
+        .selectFrom("users")
+        .select((eb) => Object.entries(notice).map(([column, value]) => eb.val(value).as(column)))
+        .where("id", "=", notice.userId)
+        .where("mutedNotices", "not like", muted),
+    )
     .onConflict((conflict) => conflict.columns(["userId", "subjectId"]).doUpdateSet(notice))
-    .returning("id")
-    .executeTakeFirst();
+    .returning("id"),
+);
+
+/** Tells a patron, unless they turned that kind off. It replaces older news of the same subject. */
+export async function notify(scope: Scope, news: News): Promise<void> {
+  const notice = { ...news, id: newId(), at: news.at ?? null, createdAt: scope.now, readAt: null };
+  const [told] = await insertUnlessMuted(scope.db, notice, `%"${news.kind}"%`);
   if (!told) await withdrawNotice(scope, news.userId, news.subjectId);
 }
 
+const deleteNotice = prebuilt((db, userId: string, subjectId: string) =>
+  db.deleteFrom("notices").where("userId", "=", userId).where("subjectId", "=", subjectId),
+);
+
 /** Removes news that is no longer true. */
-export async function withdrawNotice({ db }: Scope, userId: string, subjectId: string) {
-  await db
-    .deleteFrom("notices")
-    .where("userId", "=", userId)
-    .where("subjectId", "=", subjectId)
-    .execute();
-}
+export const withdrawNotice = ({ db }: Scope, userId: string, subjectId: string) =>
+  deleteNotice(db, userId, subjectId);
 
 const newestNotices = ({ db, caller }: CallerScope) =>
   db.selectFrom("notices").where("userId", "=", caller.id).orderBy("id", "desc").limit(MAX_NOTICES);

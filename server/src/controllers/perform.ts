@@ -1,4 +1,7 @@
 import { DAY } from "@library-patron/contract";
+import type { Selectable } from "kysely";
+import { prebuilt } from "../models/prebuilt";
+import type { Tables } from "../models/tables";
 import { Refusal } from "../rules/refusal";
 import { sha256 } from "./accounts/secrets";
 import { findCaller } from "./accounts/callers";
@@ -48,15 +51,25 @@ export async function performAction<Result>(
   return result;
 }
 
+const storedAnswers = prebuilt((db, callerId: string, key: string) =>
+  db
+    .selectFrom("storedAnswers")
+    .select(["requestHash", "answer", "createdAt"])
+    .where("callerId", "=", callerId)
+    .where("key", "=", key),
+);
+
+const storeAnswer = prebuilt((db, row: Selectable<Tables["storedAnswers"]>) =>
+  db
+    .insertInto("storedAnswers")
+    .values(row)
+    .onConflict((conflict) => conflict.columns(["callerId", "key"]).doUpdateSet(row)),
+);
+
 async function once<Result>(scope: CallerScope, intent: Intent, action: Action<Result>) {
   const { db, now, caller } = scope;
   const requestHash = sha256(JSON.stringify(intent.request));
-  const stored = await db
-    .selectFrom("storedAnswers")
-    .select(["requestHash", "answer", "createdAt"])
-    .where("callerId", "=", caller.id)
-    .where("key", "=", intent.key)
-    .executeTakeFirst();
+  const [stored] = await storedAnswers(db, caller.id, intent.key);
   if (stored && now <= stored.createdAt + ANSWER_LIFETIME) {
     if (stored.requestHash !== requestHash) throw new Refusal("key_reused");
     return JSON.parse(stored.answer) as Result;
@@ -64,11 +77,13 @@ async function once<Result>(scope: CallerScope, intent: Intent, action: Action<R
 
   const result = await action(scope);
   if (result instanceof Refusal) return result;
-  const row = { requestHash, answer: JSON.stringify(result), createdAt: now };
-  await db
-    .insertInto("storedAnswers")
-    .values({ callerId: caller.id, key: intent.key, ...row })
-    .onConflict((conflict) => conflict.columns(["callerId", "key"]).doUpdateSet(row))
-    .execute();
+  const answer = JSON.stringify(result);
+  await storeAnswer(db, {
+    callerId: caller.id,
+    key: intent.key,
+    requestHash,
+    answer,
+    createdAt: now,
+  });
   return result;
 }

@@ -32,6 +32,11 @@ export class Refusal extends Error {
 /** For Kysely's `executeTakeFirstOrThrow`. */
 export const notFound = () => new Refusal("not_found");
 
+export function firstOrNotFound<Row>([row]: Row[]): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}
+
 /** Throws a rule's verdict, if it has one. */
 export function enforce(verdict: RefusalCode | undefined, details?: RefusalDetails): void {
   if (verdict) throw new Refusal(verdict, details);

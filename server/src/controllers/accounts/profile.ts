@@ -5,8 +5,9 @@ import {
   type NoticeKind,
   type User,
 } from "@library-patron/contract";
+import { prebuilt } from "../../models/prebuilt";
 import type { UserRow } from "../../models/tables/accounts";
-import { notFound } from "../../rules/refusal";
+import { firstOrNotFound, notFound } from "../../rules/refusal";
 import type { Scope } from "../library";
 
 export function userView({ passwordHash, verifiedCardKey, ...user }: UserRow): User {
@@ -21,8 +22,12 @@ export function userView({ passwordHash, verifiedCardKey, ...user }: UserRow): U
   };
 }
 
-export const loadUser = ({ db }: Scope, id: string): Promise<UserRow> =>
-  db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
+const usersWithId = prebuilt((db, id: string) =>
+  db.selectFrom("users").selectAll().where("id", "=", id),
+);
+
+export const loadUser = async ({ db }: Scope, id: string): Promise<UserRow> =>
+  firstOrNotFound(await usersWithId(db, id));
 
 export const loadUserByEmail = ({ db }: Pick<Scope, "db">, email: string) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();

@@ -1,4 +1,6 @@
 import { cleanIsbn, type CopyStatus } from "@library-patron/contract";
+import { prebuilt } from "../../models/prebuilt";
+import type { Db } from "../../models/store";
 import type { CopyRow } from "../../models/tables/catalogue";
 import { scanKeys } from "../../rules/barcodes";
 import { Refusal } from "../../rules/refusal";
@@ -6,18 +8,24 @@ import type { Scope } from "../library";
 
 export type TitledCopyRow = CopyRow & { title: string; authors: string };
 
-/** The one way in which every channel turns a scan into a copy. */
-export async function findCopy({ db }: Scope, scanned: string): Promise<TitledCopyRow> {
-  const copies = db
+const titledCopies = (db: Db) =>
+  db
     .selectFrom("copies")
     .innerJoin("items", "items.id", "copies.itemId")
     .selectAll("copies")
     .select(["items.title", "items.authors"]);
-  const exact = await copies.where("barcode", "=", scanned.trim()).executeTakeFirst();
+
+const copiesWithBarcode = prebuilt((db, barcode: string) =>
+  titledCopies(db).where("barcode", "=", barcode),
+);
+
+/** The one way in which every channel turns a scan into a copy. */
+export async function findCopy({ db }: Scope, scanned: string): Promise<TitledCopyRow> {
+  const [exact] = await copiesWithBarcode(db, scanned.trim());
   if (exact) return exact;
 
   const keys = scanKeys(scanned);
-  const [match, another] = await copies
+  const [match, another] = await titledCopies(db)
     .where((eb) => eb.or([eb("barcode", "in", keys), eb("barcodeKey", "in", keys)]))
     .limit(2)
     .execute();
@@ -28,15 +36,13 @@ export async function findCopy({ db }: Scope, scanned: string): Promise<TitledCo
 export const loadCopies = ({ db }: Scope, itemId: string): Promise<CopyRow[]> =>
   db.selectFrom("copies").selectAll().where("itemId", "=", itemId).execute();
 
-export async function setCopyStatus(
+const updateCopy = prebuilt((db, barcode: string, change: Pick<CopyRow, "status" | "writtenOff">) =>
+  db.updateTable("copies").set(change).where("barcode", "=", barcode),
+);
+
+export const setCopyStatus = (
   { db }: Scope,
   barcode: string,
   status: CopyStatus,
   writtenOff: 0 | 1 = 0,
-) {
-  await db
-    .updateTable("copies")
-    .set({ status, writtenOff })
-    .where("barcode", "=", barcode)
-    .execute();
-}
+) => updateCopy(db, barcode, { status, writtenOff });

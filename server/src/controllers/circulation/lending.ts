@@ -6,6 +6,7 @@ import {
   type SelfCheckout,
 } from "@library-patron/contract";
 import { newId } from "../../models/ids";
+import { prebuilt } from "../../models/prebuilt";
 import type { UserRow } from "../../models/tables/accounts";
 import type { LoanRow } from "../../models/tables/circulation";
 import {
@@ -49,6 +50,8 @@ interface Terms {
   overrideReason?: string;
 }
 
+const insertLoan = prebuilt((db, loan: LoanRow) => db.insertInto("loans").values(loan));
+
 /** Refusals are returned, not thrown, so that finding a missing copy stays recorded. */
 async function lend(scope: Scope, patron: UserRow, scanned: TitledCopyRow, terms: Terms) {
   const { db, now, settings } = scope;
@@ -78,7 +81,7 @@ async function lend(scope: Scope, patron: UserRow, scanned: TitledCopyRow, terms
     returnedAt: null,
     lost: 0,
   };
-  await db.insertInto("loans").values(loan).execute();
+  await insertLoan(db, loan);
   await setCopyStatus(scope, barcode, "on_loan");
   await clearTasks(scope, barcode);
   await record(scope, "lent", {

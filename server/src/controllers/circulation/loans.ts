@@ -7,10 +7,11 @@ import {
   type PageQuery,
 } from "@library-patron/contract";
 import { readPage } from "../../models/paging";
+import { prebuilt } from "../../models/prebuilt";
 import type { Db } from "../../models/store";
 import type { LoanRow } from "../../models/tables/circulation";
 import { dueAtFrom, loanStatus, renewalRefusal } from "../../rules/loans";
-import { notFound } from "../../rules/refusal";
+import { firstOrNotFound, notFound } from "../../rules/refusal";
 import type { CallerScope, Scope } from "../library";
 
 export type TitledLoan = LoanRow & { title: string; authors: string; waitingCount: number };
@@ -59,8 +60,10 @@ export function loanViewer({ now, settings }: Scope): (loan: TitledLoan) => Loan
   };
 }
 
-export const loadLoan = ({ db }: Scope, id: string): Promise<TitledLoan> =>
-  loanQuery(db).where("loans.id", "=", id).executeTakeFirstOrThrow(notFound);
+const loansWithId = prebuilt((db, id: string) => loanQuery(db).where("loans.id", "=", id));
+
+export const loadLoan = async ({ db }: Scope, id: string): Promise<TitledLoan> =>
+  firstOrNotFound(await loansWithId(db, id));
 
 /** Another patron's loan is as good as none. */
 export async function loadOwnLoan(scope: CallerScope, id: string): Promise<TitledLoan> {
@@ -76,8 +79,10 @@ export const openLoansQuery = (db: Db, userId: string) =>
     .orderBy("dueAt")
     .orderBy("loans.id");
 
+const openLoans = prebuilt(openLoansQuery);
+
 export const loadOpenLoans = ({ db }: Scope, userId: string): Promise<TitledLoan[]> =>
-  openLoansQuery(db, userId).execute();
+  openLoans(db, userId);
 
 export const openLoanOf = ({ db }: Scope, barcode: string): Promise<LoanRow | undefined> =>
   db
@@ -87,15 +92,18 @@ export const openLoanOf = ({ db }: Scope, barcode: string): Promise<LoanRow | un
     .where("returnedAt", "is", null)
     .executeTakeFirst();
 
-/** Closes the loan that a copy is out on, if there is one. */
-export const closeLoanOf = ({ db }: Scope, barcode: string, returnedAt: number) =>
+const closeLoans = prebuilt((db, barcode: string, returnedAt: number) =>
   db
     .updateTable("loans")
     .set({ returnedAt })
     .where("copyBarcode", "=", barcode)
     .where("returnedAt", "is", null)
-    .returning(["id", "userId"])
-    .executeTakeFirst();
+    .returning(["id", "userId"]),
+);
+
+/** Closes the loan that a copy is out on, if there is one. */
+export const closeLoanOf = async ({ db }: Scope, barcode: string, returnedAt: number) =>
+  (await closeLoans(db, barcode, returnedAt))[0];
 
 export async function updateLoan<Row extends LoanRow>(
   { db }: Scope,

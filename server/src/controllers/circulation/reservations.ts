@@ -4,6 +4,7 @@ import {
   type Reservation,
   type ReservationStatus,
 } from "@library-patron/contract";
+import { prebuilt } from "../../models/prebuilt";
 import type { Db } from "../../models/store";
 import type { ReservationRow } from "../../models/tables/circulation";
 import { notFound } from "../../rules/refusal";
@@ -76,30 +77,31 @@ export async function listLiveReservations({ db }: Scope, userId: string): Promi
   return rows.map(reservationView);
 }
 
+const queueQuery = (db: Db, itemId: string, volume: string) =>
+  db
+    .selectFrom("reservations")
+    .selectAll("reservations")
+    .where("itemId", "=", itemId)
+    .where("volume", "=", volume)
+    .where("closedAt", "is", null)
+    .orderBy("sequence");
+
+const wholeQueue = prebuilt(queueQuery);
+
+const headOfQueue = prebuilt((db, itemId: string, volume: string) =>
+  queueQuery(db, itemId, volume)
+    .innerJoin("items", "items.id", "reservations.itemId")
+    .select("items.title")
+    .where("copyBarcode", "is", null)
+    .limit(1),
+);
+
 /** A title's waiting and ready reservations, in order of placing. */
 export const loadQueue = ({ db }: Scope, { itemId, volume }: Title): Promise<ReservationRow[]> =>
-  db
-    .selectFrom("reservations")
-    .selectAll()
-    .where("itemId", "=", itemId)
-    .where("volume", "=", volume)
-    .where("closedAt", "is", null)
-    .orderBy("sequence")
-    .execute();
+  wholeQueue(db, itemId, volume);
 
-export const firstInQueue = ({ db }: Scope, { itemId, volume }: Title) =>
-  db
-    .selectFrom("reservations")
-    .innerJoin("items", "items.id", "reservations.itemId")
-    .selectAll("reservations")
-    .select("items.title")
-    .where("itemId", "=", itemId)
-    .where("volume", "=", volume)
-    .where("closedAt", "is", null)
-    .where("copyBarcode", "is", null)
-    .orderBy("sequence")
-    .limit(1)
-    .executeTakeFirst();
+export const firstInQueue = async ({ db }: Scope, { itemId, volume }: Title) =>
+  (await headOfQueue(db, itemId, volume))[0];
 
 export const isWaiting = ({ status }: ReservationRow) => status === "waiting";
 

@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
+import { emptyFolder } from "../testing/command";
 import { openStore } from "./openStore";
 
 test("a full database is an outage that undoes the whole transaction, until there is room", async () => {
@@ -27,4 +29,23 @@ test("a full database is an outage that undoes the whole transaction, until ther
   await sql`pragma max_page_count = 100000`.execute(store.db);
   await write();
   expect(await store.db.selectFrom("failedSignIns").selectAll().execute()).toHaveLength(1);
+});
+
+test("while a write waits for another process's lock, reads are answered", async () => {
+  const data = emptyFolder();
+  const [server, importer] = [await openStore({ data }), await openStore({ data })];
+  onTestFinished(server.close);
+  onTestFinished(importer.close);
+  const rows = () => server.db.selectFrom("settings").selectAll().execute();
+
+  const { writing } = await importer.transact(async () => {
+    const writing = server.transact((db) =>
+      db.insertInto("settings").values({ id: 1, changes: "{}" }).execute(),
+    );
+    await sleep(5);
+    expect(await rows()).toEqual([]);
+    return { writing };
+  });
+  await writing;
+  expect(await rows()).toHaveLength(1);
 });

@@ -2,11 +2,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 import Database from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import { errorCode, type Store } from "./store";
 import type { Tables } from "./tables";
 
 const LOCK_WAIT_MS = 10_000;
 const OUTAGE = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)/;
+
+export const isBusy = (error: unknown) => errorCode(error).startsWith("SQLITE_BUSY");
 
 /** Kysely's driver, with transactions that take the write lock at once and statements reused. */
 class ImmediateDriver extends SqliteDriver {
@@ -20,20 +23,12 @@ class ImmediateDriver extends SqliteDriver {
     });
   }
 
-  /** Polls for the lock, because SQLite's own wait would block the event loop. */
+  /** Fails if another process has the lock, because SQLite's own wait would block the event loop. */
   override async beginTransaction() {
-    const deadline = performance.now() + LOCK_WAIT_MS;
-    for (;;) {
-      try {
-        this.sqlite.exec("pragma busy_timeout = 0; begin immediate");
-        return;
-      } catch (error) {
-        if (!errorCode(error).startsWith("SQLITE_BUSY") || performance.now() > deadline)
-          throw error;
-      } finally {
-        this.sqlite.exec(`pragma busy_timeout = ${LOCK_WAIT_MS}`);
-      }
-      await sleep(1);
+    try {
+      this.sqlite.exec("pragma busy_timeout = 0; begin immediate");
+    } finally {
+      this.sqlite.exec(`pragma busy_timeout = ${LOCK_WAIT_MS}`);
     }
   }
 
@@ -50,6 +45,18 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
+/** Between attempts the connection is free, so reads do not wait behind an import's lock. */
+async function whenUnlocked<Result>(attempt: () => Promise<Result>, deadline: number) {
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isBusy(error) || performance.now() > deadline) throw error;
+    }
+    await sleep(1);
+  }
+}
+
 export function connectSqlite(file: string): Store {
   const sqlite = new Database(file, { timeout: LOCK_WAIT_MS });
   sqlite.pragma("journal_mode = WAL");
@@ -62,11 +69,15 @@ export function connectSqlite(file: string): Store {
   dialect.createDriver = () => new ImmediateDriver(sqlite);
   dialect.createAdapter = () => new AtomicMigrationsAdapter();
   const db = new Kysely<Tables>({ dialect });
+  const inTurn = pLimit(1);
 
   return {
     engine: "sqlite",
     db,
-    transact: (work) => db.transaction().execute(work),
+    transact(work) {
+      const deadline = performance.now() + LOCK_WAIT_MS;
+      return inTurn(() => whenUnlocked(() => db.transaction().execute(work), deadline));
+    },
     isOutage: (error) => OUTAGE.test(errorCode(error)),
     close: () => db.destroy(),
   };

@@ -2,17 +2,20 @@ import { dirname } from "node:path";
 import { Readable } from "node:stream";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { systemClock } from "../../config/clock";
+import { record } from "../../controllers/activity";
+import { inTransaction } from "../../controllers/library";
 import { openStore } from "../../models/openStore";
 import { addTitle } from "../../testing/builders";
+import { scratchDatabase } from "../../testing/databases";
 import { fileWith } from "../testing/files";
 import { Pace } from "./Pace";
 
-function oneLibrary() {
+function oneLibrary(databaseUrl?: string) {
   const data = dirname(fileWith(""));
   vi.useFakeTimers({ toFake: ["performance"] });
   onTestFinished(() => void vi.useRealTimers());
   return async function connect() {
-    const store = await openStore({ data });
+    const store = await openStore({ data, databaseUrl });
     onTestFinished(() => store.close());
     return { store, clock: systemClock };
   };
@@ -32,7 +35,9 @@ async function transactionsFor(pace: Pace, records: number, ms: number) {
 }
 
 it("takes small portions while a server writes, and large ones when it is idle", async () => {
-  const connect = oneLibrary();
+  const { databaseUrl, drop } = await scratchDatabase();
+  onTestFinished(drop);
+  const connect = oneLibrary(databaseUrl);
   const [pace, server] = [new Pace(await connect()), await connect()];
   async function sizesAfter(ms: number) {
     vi.advanceTimersByTime(ms);
@@ -42,7 +47,7 @@ it("takes small portions while a server writes, and large ones when it is idle",
   }
 
   expect(await sizesAfter(1000)).toEqual([300]);
-  await addTitle(server);
+  await inTransaction(server, (scope) => record(scope, "lent"));
   expect(await sizesAfter(0)).toEqual([125, 125, 50]);
   expect(await sizesAfter(31_000)).toEqual([300]);
 });

@@ -18,11 +18,15 @@ const BUSY_FOR_MS = 30_000;
 const WATCH_MS = 500;
 /** A waiting server looks every millisecond, so even this lets it in, and gets it noticed. */
 const LEAST_GAP_MS = 3;
+/** A server that has written within the last second gets this many times the import's share. */
+const CROWDED_SHARE = 3;
+const CROWDED_FOR_MS = 1000;
 
-/** SQLite has one writer. An import goes as fast as its company allows, and gives way to a server. */
+/** An import goes as fast as its company allows, and gives way to a server. */
 export class Pace {
-  private lastSeen?: number;
+  private lastSeen?: string;
   private busyUntil = performance.now() + WATCH_MS;
+  private crowdedUntil = 0;
   private lockFreeUntil = 0;
   /** The transaction that several portions share, while it is open. */
   private stretch?: Scope;
@@ -39,7 +43,10 @@ export class Pace {
     const { store } = this.library;
     if (await isAlone(store)) return "none";
     const seen = await othersWrites(store);
-    if (seen !== (this.lastSeen ?? seen)) this.busyUntil = performance.now() + BUSY_FOR_MS;
+    if (seen !== (this.lastSeen ?? seen)) {
+      this.busyUntil = performance.now() + BUSY_FOR_MS;
+      this.crowdedUntil = performance.now() + CROWDED_FOR_MS;
+    }
     this.lastSeen = seen;
     return performance.now() < this.busyUntil ? "busy" : "idle";
   }
@@ -81,7 +88,7 @@ export class Pace {
     }
   }
 
-  /** One transaction. Beside a busy server, the lock is then left free for as long. */
+  /** One transaction. Beside a busy server, the lock is then left free for at least as long. */
   async write<Result>(work: (scope: Scope, company: Company) => Promise<Result>): Promise<Result> {
     if (this.stretch) return work(this.stretch, "none");
     const wait = this.lockFreeUntil - performance.now();
@@ -94,7 +101,8 @@ export class Pace {
       return indexingNewTitles(scope, company, () => work(scope, company));
     });
     const ended = performance.now();
-    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, company === "busy" ? ended - began : 0);
+    const serversShare = ended < this.crowdedUntil ? CROWDED_SHARE : Number(company === "busy");
+    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, serversShare * (ended - began));
     return result;
   }
 }

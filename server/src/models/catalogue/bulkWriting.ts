@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { errorCode, type Store } from "../store";
+import { isBusy } from "../sqlite";
+import type { Store } from "../store";
 
 /** Who else has the database open during an import, and whether they are writing. */
 export type Company = "none" | "idle" | "busy";
@@ -17,7 +18,7 @@ export async function isAlone({ db, engine }: Store): Promise<boolean> {
       await run(["begin exclusive", "commit"]);
       return true;
     } catch (error) {
-      if (!errorCode(error).startsWith("SQLITE_BUSY")) throw error;
+      if (!isBusy(error)) throw error;
       return false;
     } finally {
       await run([`pragma busy_timeout = ${rows[0]?.timeout}`, "pragma locking_mode = normal"]);
@@ -27,11 +28,10 @@ export async function isAlone({ db, engine }: Store): Promise<boolean> {
   });
 }
 
-/** Changes whenever another connection has written. PostgreSQL's writers do not queue up. */
-export async function othersWrites({ db, engine }: Store): Promise<number> {
-  if (engine !== "sqlite") return 0;
-  const { rows } = await sql<{ data_version: number }>`pragma data_version`.execute(db);
-  return rows[0]?.data_version ?? 0;
+/** Changes whenever another connection has written; on PostgreSQL, has circulated a copy. */
+export async function othersWrites({ db, engine }: Store): Promise<string> {
+  const mark = engine === "sqlite" ? sql`pragma data_version` : sql`select max(id) from activity`;
+  return JSON.stringify((await mark.execute(db)).rows);
 }
 
 export async function tuneForImport({ db, engine }: Store, company: Company) {

@@ -23,7 +23,9 @@ const matches = prebuilt((db, query: string, from: number, limit: number) => ({
 const matchCount = prebuilt((db, query: string, upTo: number) => ({
   compile: () =>
     sql<{ count: number }>`select count(*) as count from (
-      select 1 from words where words match ${query} order by rowid desc limit ${upTo})`.compile(db),
+      select 1 from words where words match ${query} order by rowid desc limit ${upTo})`.compile(
+      db,
+    ),
 }));
 
 /** Filters may refuse a million matches in a row, so other calls get a turn between slices. */

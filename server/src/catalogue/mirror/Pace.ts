@@ -18,9 +18,10 @@ const BUSY_FOR_MS = 30_000;
 const WATCH_MS = 500;
 /** A waiting server looks every millisecond, so even this lets it in, and gets it noticed. */
 const LEAST_GAP_MS = 3;
-/** A server that has written within the last second gets this many times the import's share. */
-const CROWDED_SHARE = 3;
+/** A server that writes more often than this is crowded, and needs the processor too. */
 const CROWDED_FOR_MS = 1000;
+/** Beside it, an import rests this many times as long as all its threads have worked. */
+const REST_WHEN_CROWDED = 2;
 
 /** An import goes as fast as its company allows, and gives way to a server. */
 export class Pace {
@@ -28,6 +29,7 @@ export class Pace {
   private busyUntil = performance.now() + WATCH_MS;
   private crowdedUntil = 0;
   private lockFreeUntil = 0;
+  private usedSoFar = process.cpuUsage();
   /** The transaction that several portions share, while it is open. */
   private stretch?: Scope;
 
@@ -51,6 +53,13 @@ export class Pace {
     return performance.now() < this.busyUntil ? "busy" : "idle";
   }
 
+  private async restIfCrowded() {
+    const { user, system } = process.cpuUsage(this.usedSoFar);
+    this.usedSoFar = process.cpuUsage();
+    if (performance.now() < this.crowdedUntil)
+      await sleep(Math.min(CROWDED_FOR_MS, (REST_WHEN_CROWDED * (user + system)) / 1000));
+  }
+
   /** The records in portions, each of which suits one transaction. */
   async *portions<Record>(batches: AsyncIterable<Record[]>, rowsOf: (record: Record) => number) {
     let portion: Record[] = [];
@@ -63,6 +72,7 @@ export class Pace {
         if (room > 0) continue;
         yield portion;
         portion = [];
+        await this.restIfCrowded();
       }
     }
     if (portion.length) yield portion;
@@ -88,7 +98,7 @@ export class Pace {
     }
   }
 
-  /** One transaction. Beside a busy server, the lock is then left free for at least as long. */
+  /** One transaction. Beside a busy server, the lock is then left free for as long. */
   async write<Result>(work: (scope: Scope, company: Company) => Promise<Result>): Promise<Result> {
     if (this.stretch) return work(this.stretch, "none");
     const wait = this.lockFreeUntil - performance.now();
@@ -101,8 +111,7 @@ export class Pace {
       return indexingNewTitles(scope, company, () => work(scope, company));
     });
     const ended = performance.now();
-    const serversShare = ended < this.crowdedUntil ? CROWDED_SHARE : Number(company === "busy");
-    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, serversShare * (ended - began));
+    this.lockFreeUntil = ended + Math.max(LEAST_GAP_MS, company === "busy" ? ended - began : 0);
     return result;
   }
 }

@@ -5,8 +5,8 @@ import { PREFIX_LENGTHS } from "./fts5Query";
 import { countOf, ranksOf } from "./sqliteSearch";
 import type { IndexedTitle, TextIndex } from "./textIndex";
 
-/** Pages merged in one step of compacting, during which no one else can write. */
-const PAGES_PER_STEP: Record<Company, number> = { busy: 150, idle: 150, none: 5000 };
+/** Pages merged in one step, during which no one else can write. */
+const PAGES_PER_STEP: Record<Company, number> = { busy: 40, idle: 150, none: 5000 };
 
 /** FTS5 writes out a segment whenever a row id is lower than the one before it. */
 const inRankOrder = (titles: IndexedTitle[]) =>
@@ -18,6 +18,10 @@ async function totalChanges(db: Db) {
   const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
   return rows[0]?.count ?? 0;
 }
+
+/** A negative number starts a merge of all segments; a positive one carries on with what is due. */
+const merge = (db: Db, pages: number) =>
+  sql`insert into words(words, rank) values ('merge', ${sql.lit(pages)})`.execute(db);
 
 export const sqliteIndex: TextIndex = {
   async create(db) {
@@ -33,14 +37,17 @@ export const sqliteIndex: TextIndex = {
 
   async tune(db, company) {
     const settings = {
-      // Every merge copies the whole index once more. With nobody searching, one at the end will do.
-      automerge: company === "none" ? 0 : 8,
+      // With nobody searching, one merge at the end will do. For a busy server, FTS5's own steps
+      // are too long, so each transaction takes a short one instead.
+      automerge: company === "idle" ? 8 : 0,
+      usermerge: 8,
       // At this many segments FTS5 merges them all at once, however long that holds the lock.
       crisismerge: 1000,
       hashsize: 16_000_000,
     };
     for (const [name, value] of Object.entries(settings))
       await sql`insert into words(words, rank) values (${name}, ${sql.lit(value)})`.execute(db);
+    if (company === "busy") await merge(db, PAGES_PER_STEP.busy);
   },
 
   async addAfter(db, serial) {
@@ -60,9 +67,7 @@ export const sqliteIndex: TextIndex = {
 
   async compact(db, company, isFirstStep) {
     const before = await totalChanges(db);
-    // A negative number starts a merge of all segments; a positive one carries it on.
-    const pages = sql.lit(PAGES_PER_STEP[company] * (isFirstStep ? -1 : 1));
-    await sql`insert into words(words, rank) values ('merge', ${pages})`.execute(db);
+    await merge(db, PAGES_PER_STEP[company] * (isFirstStep ? -1 : 1));
     return (await totalChanges(db)) - before > 1;
   },
 

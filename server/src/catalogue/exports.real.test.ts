@@ -65,7 +65,7 @@ it.each([
     2,
     2,
     "шпион",
-    { originalTitle: "Вор, шпион и убийца", copyCount: 1 },
+    { title: "Vor, shpion i ubiĭt͡sa", originalTitle: "Вор, шпион и убийца", copyCount: 1 },
   ],
   [
     "princeton-recap-876.xml",

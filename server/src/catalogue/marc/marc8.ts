@@ -9,8 +9,15 @@ const FIELD_END = 0x1e;
 const SPACE = 0x20;
 const [BASIC_LATIN, EXTENDED_LATIN, EAST_ASIAN] = [0x42, 0x45, 0x31];
 
-/** ß and €, which were added to the standard after the tables were drawn up. */
-const LATER_LATIN: Record<number, [number, 0]> = { 0xc7: [0xdf, 0], 0xc8: [0x20ac, 0] };
+/** Changes to the standard since the tables: alif, ß, €, and one mark for a tie over two letters. */
+const LATER_LATIN: Record<number, [number, 0 | 1]> = {
+  0xae: [0x2bc, 0],
+  0xc7: [0xdf, 0],
+  0xc8: [0x20ac, 0],
+  0xeb: [0x361, 1],
+  0xfa: [0x360, 1],
+};
+const SECOND_HALF_OF_TIE = /\ufe21|\ufe23/g;
 
 function lookUp(set: number, code: number): [number, 0 | 1] | undefined {
   const table = tables.CODESETS[set];
@@ -18,7 +25,7 @@ function lookUp(set: number, code: number): [number, 0 | 1] | undefined {
     const odd = tables.ODD_MAP[code];
     return table?.[code & 0x7f7f7f] ?? (odd ? [odd, 0] : undefined);
   }
-  if (set === EXTENDED_LATIN) return table?.[code | 0x80] ?? LATER_LATIN[code];
+  if (set === EXTENDED_LATIN) return LATER_LATIN[code | 0x80] ?? table?.[code | 0x80];
   return table?.[code] ?? table?.[code ^ 0x80];
 }
 
@@ -78,7 +85,7 @@ export function decodeMarc8(bytes: Buffer): string {
       at += length;
     }
   }
-  return expandReferences(text + accents);
+  return expandReferences((text + accents).replace(SECOND_HALF_OF_TIE, ""));
 }
 
 const notMarc8 = (byte: number) =>

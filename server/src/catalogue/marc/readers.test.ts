@@ -16,6 +16,7 @@ const collection = (...records: string[]) =>
 describe("ISO 2709", () => {
   it.each([
     ["l\xe2egendes \xa2 \xc7", "légendes Ø ß"],
+    ["ubi\xebt\xecsa Qur\xaean", "ubit\u0361sa Qur\u02bcan"],
     ["\x1b(NwOR I\x1b(B x", "Вор и x"],
     ["\x1b)N\xf7\xcf\xd2\x1b)!E \xe2e", "Вор é"],
     ["\x1b$1!0! !0!\x1b(B", "一 一"],

@@ -1,0 +1,93 @@
+export const en = {
+  scan: {
+    placeholder: "Scan or type",
+    openCamera: "Scan with the camera",
+    closeCamera: "Close the camera",
+    sending: "Sending…",
+    refused: "Refused",
+    unconfirmed: "No reply",
+    again: "Scanned before the patron had opened, so not lent. Scan again: {{barcodes}}",
+    log: "Scans",
+    clear: "Clear the list",
+  },
+  checkIn: {
+    title: "Check in",
+    hint: "To lend, scan the patron's card here first.",
+    ready: "Ready to scan",
+    readyText: "Scan returns one after another. Each says where it goes.",
+    notOnLoan: "Was not on loan",
+    outcomes: { reshelve: "Reshelve", hold_shelf: "Hold shelf", needs_staff: "Set aside" },
+  },
+  lend: {
+    title: "Lend",
+    hint: "Scan each copy. Another card opens the next patron.",
+    lent: "Lent",
+  },
+  refused: {
+    unknown_barcode: "No copy or patron has that barcode.",
+    already_yours: "This patron already has this copy.",
+    copy_on_loan: "This copy is still on loan. Check it in first.",
+    held_for_another: "This copy is held for another patron. Check it in for its pickup code.",
+    borrowing_suspended: "This patron's borrowing is suspended.",
+    has_overdue: "This patron has overdue loans.",
+    loan_limit: "This patron has reached the loan limit.",
+    return_pending: "The patron has asked to return this copy.",
+    insufficient_balance: "That is more than the balance.",
+  },
+  override: {
+    open: "Override",
+    title: "Override the limit",
+    reason: "Reason",
+    hint: "It is recorded with your name.",
+    lend: "Lend anyway",
+    renew: "Renew anyway",
+  },
+};
+
+export const de: typeof en = {
+  scan: {
+    placeholder: "Barcode",
+    openCamera: "Mit der Kamera scannen",
+    closeCamera: "Kamera schließen",
+    sending: "Senden …",
+    refused: "Abgelehnt",
+    unconfirmed: "Unbestätigt",
+    again:
+      "Gescannt, bevor das Konto offen war, und daher nicht verliehen. Bitte erneut scannen: {{barcodes}}",
+    log: "Scans",
+    clear: "Liste leeren",
+  },
+  checkIn: {
+    title: "Zurück\u00adnehmen",
+    hint: "Zum Verleihen hier zuerst den Ausweis scannen.",
+    ready: "Bereit zum Scannen",
+    readyText: "Scannen Sie die Rückgaben nacheinander. Zu jeder steht hier, wohin sie gehört.",
+    notOnLoan: "War nicht ausgeliehen",
+    outcomes: { reshelve: "Ins Regal", hold_shelf: "Abholregal", needs_staff: "Prüfen" },
+  },
+  lend: {
+    title: "Verleihen",
+    hint: "Jedes Exemplar scannen. Ein anderer Ausweis öffnet das nächste Konto.",
+    lent: "Verliehen",
+  },
+  refused: {
+    unknown_barcode: "Kein Exemplar und kein Ausweis hat diesen Barcode.",
+    already_yours: "Diese Person hat das Exemplar bereits.",
+    copy_on_loan: "Das Exemplar ist noch verliehen. Nehmen Sie es zuerst zurück.",
+    held_for_another:
+      "Das Exemplar ist für jemand anderen vorgemerkt. Die Rücknahme zeigt den Abholcode.",
+    borrowing_suspended: "Dieses Konto ist für die Ausleihe gesperrt.",
+    has_overdue: "Diese Person hat überfällige Ausleihen.",
+    loan_limit: "Diese Person hat das Ausleihlimit erreicht.",
+    return_pending: "Für dieses Exemplar ist die Rückgabe angekündigt.",
+    insufficient_balance: "Das ist mehr als das Guthaben.",
+  },
+  override: {
+    open: "Ausnahme machen",
+    title: "Ausnahme machen",
+    reason: "Grund",
+    hint: "Er wird mit Ihrem Namen protokolliert.",
+    lend: "Trotzdem verleihen",
+    renew: "Trotzdem verlängern",
+  },
+};

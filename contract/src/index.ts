@@ -32,6 +32,7 @@ export * from "./topics/patrons";
 export * from "./topics/printing";
 export * from "./topics/requests";
 export * from "./topics/reservations";
+export * from "./topics/resources";
 export * from "./topics/search";
 export * from "./topics/settings";
 export * from "./topics/standIn";

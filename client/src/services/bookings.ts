@@ -12,7 +12,7 @@ export const bookingsApi = api.enhanceEndpoints({ addTagTypes: ["Bookings"] }).i
     releaseBooking: act(build, bookingCalls.release),
     commandRoom: act(build, bookingCalls.command),
     resources: read(build, resourceCalls.list, ["Bookings"]),
-    resourceBookings: read(build, resourceCalls.bookings, ["Bookings"]),
+    resourceBookings: read(build, bookingCalls.ofResource, ["Bookings"]),
     addResource: act(build, resourceCalls.add, ["Bookings"]),
     changeResource: act(build, resourceCalls.change, ["Bookings"]),
     removeResource: act(build, resourceCalls.remove, ["Bookings"]),

@@ -148,8 +148,8 @@ test("the grid filters by people and says only which bookings are your own", asy
     { ...room, taken: [{ start, end, bookingId: null }] },
   ]);
   expect((await day(ana)).resources[1]?.taken).toEqual([{ start, end, bookingId: id }]);
-  expect(await ben.refusal(resourceCalls.bookings, { params: room })).toBe("forbidden");
-  expect((await staff.call(resourceCalls.bookings, { params: room })).results).toMatchObject([
+  expect(await ben.refusal(bookingCalls.ofResource, { params: room })).toBe("forbidden");
+  expect((await staff.call(bookingCalls.ofResource, { params: room })).results).toMatchObject([
     { attendee: { id: ana.id } },
   ]);
 });

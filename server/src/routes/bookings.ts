@@ -37,7 +37,7 @@ export const bookingRoutes: Routes = (api) => {
     changeResource(scope, params.id, body),
   );
   api.action(resourceCalls.remove, (scope, { params }) => removeResource(scope, params.id));
-  api.read(resourceCalls.bookings, async (scope, { params }) => ({
+  api.read(bookingCalls.ofResource, async (scope, { params }) => ({
     results: await listResourceBookings(scope, params.id),
   }));
 };

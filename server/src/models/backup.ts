@@ -48,7 +48,7 @@ export async function backUp(location: StoreLocation, file: string): Promise<voi
   const { data = "", databaseUrl } = location;
   const noLibrary = new Error(`There is no library in ${databaseUrl ? "that database" : data}.`);
   if (!databaseUrl && !existsSync(databaseFile(data))) throw noLibrary;
-  const store = connect(location);
+  const store = await connect(location);
   try {
     if ((await appliedMigrations(store.db)).length === 0) throw noLibrary;
     if (!databaseUrl) return await snapshot(store, file);
@@ -85,7 +85,7 @@ export async function restore(location: StoreLocation, file: string): Promise<vo
   const { data = "", databaseUrl } = location;
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   if (!databaseUrl) return restoreSqlite(data, file);
-  const store = connect(location);
+  const store = await connect(location);
   const applied = await appliedMigrations(store.db).finally(() => store.close());
   if (applied.length > 0) throw new Error(OCCUPIED);
   await runPostgresTool("pg_restore", databaseUrl, ["--single-transaction", "--", file]);

@@ -2,7 +2,7 @@ import { appendFileSync, chmodSync, existsSync, mkdirSync, readdirSync } from "n
 import { join } from "node:path";
 import { migrate } from "./migrate";
 import { connectPostgres } from "./postgres";
-import { connectSqlite } from "./sqlite";
+import { connectSqlite, whenUnlocked } from "./sqlite";
 import type { Store } from "./store";
 
 /** Where the library is kept. With neither given, it lives in memory. */
@@ -20,7 +20,7 @@ export function makeDataFolder(folder: string): void {
 }
 
 /** Connects, and leaves the schema as it is. */
-export function connect({ data, databaseUrl }: StoreLocation): Store {
+export async function connect({ data, databaseUrl }: StoreLocation): Promise<Store> {
   if (databaseUrl) {
     if (/^postgres(ql)?:\/\//.test(databaseUrl)) return connectPostgres(databaseUrl);
     throw new Error("A database URL starts with postgres:// or postgresql://.");
@@ -32,14 +32,14 @@ export function connect({ data, databaseUrl }: StoreLocation): Store {
     // SQLite would make it readable by all. Its journal files take the mode of this one.
     appendFileSync(file, "", { mode: 0o600 });
   }
-  return connectSqlite(file);
+  return whenUnlocked(async () => connectSqlite(file));
 }
 
 /** Connects and brings the schema up to date. */
 export async function openStore(location: StoreLocation): Promise<Store> {
-  const store = connect(location);
+  const store = await connect(location);
   try {
-    await migrate(store);
+    await whenUnlocked(() => migrate(store));
     return store;
   } catch (error) {
     await store.close();

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import Database from "better-sqlite3";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
 import { emptyFolder } from "../testing/command";
-import { openStore } from "./openStore";
+import { databaseFile, openStore } from "./openStore";
 
 test("a full database is an outage that undoes the whole transaction, until there is room", async () => {
   const store = await openStore({});
@@ -48,4 +49,16 @@ test("while a write waits for another process's lock, reads are answered", async
   });
   await writing;
   expect(await rows()).toHaveLength(1);
+});
+
+test("opening waits for another process that is setting up the same new file", async () => {
+  const data = emptyFolder();
+  const other = new Database(databaseFile(data));
+  other.exec("begin immediate");
+
+  const [store] = await Promise.all([openStore({ data }), sleep(5).then(() => other.close())]);
+
+  onTestFinished(store.close);
+  const { rows } = await sql`pragma journal_mode`.execute(store.db);
+  expect(rows).toEqual([{ journal_mode: "wal" }]);
 });

@@ -46,12 +46,15 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
 }
 
 /** Between attempts the connection is free, so reads do not wait behind an import's lock. */
-async function whenUnlocked<Result>(attempt: () => Promise<Result>, deadline: number) {
+export async function whenUnlocked<Result>(
+  attempt: () => Promise<Result>,
+  since = performance.now(),
+) {
   for (;;) {
     try {
       return await attempt();
     } catch (error) {
-      if (!isBusy(error) || performance.now() > deadline) throw error;
+      if (!isBusy(error) || performance.now() - since > LOCK_WAIT_MS) throw error;
     }
     await sleep(1);
   }
@@ -59,7 +62,13 @@ async function whenUnlocked<Result>(attempt: () => Promise<Result>, deadline: nu
 
 export function connectSqlite(file: string): Store {
   const sqlite = new Database(file, { timeout: LOCK_WAIT_MS });
-  sqlite.pragma("journal_mode = WAL");
+  try {
+    // On a new or restored file this ignores the timeout, and fails if another process has the lock.
+    sqlite.pragma("journal_mode = WAL");
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
   // In WAL mode anything less than FULL may lose an acknowledged commit to a power cut.
   sqlite.pragma("synchronous = FULL");
   sqlite.pragma("foreign_keys = ON");
@@ -75,8 +84,8 @@ export function connectSqlite(file: string): Store {
     engine: "sqlite",
     db,
     transact(work) {
-      const deadline = performance.now() + LOCK_WAIT_MS;
-      return inTurn(() => whenUnlocked(() => db.transaction().execute(work), deadline));
+      const since = performance.now();
+      return inTurn(() => whenUnlocked(() => db.transaction().execute(work), since));
     },
     isOutage: (error) => OUTAGE.test(errorCode(error)),
     close: () => db.destroy(),

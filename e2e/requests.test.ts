@@ -32,7 +32,7 @@ test("checks 4 and 5: a fruitless search becomes a request, which staff approve"
   await see(card(page, "Orlando"), "For our reading group");
 
   const desk = await openApp(library, { as: library.staff, path: "/staff" });
-  await button(desk, "Requests and recommendations").click();
+  await button(desk, "Requests for titles").click();
   await see(card(desk, "Orlando"), "E-book");
   await inspect(desk, "requests-queue");
   await button(card(desk, "Zxqv Blorft"), "Approve").click();

@@ -29,7 +29,7 @@ export const en = {
   yours: "Your requests",
   none: "No requests yet",
   noneText: "Can't find something in the catalogue? Ask for it above.",
-  queue: "Requests and recommen\u00addations",
+  queue: "Requests for titles",
   queueEmpty: "No requests with this status",
   from: "From",
   noteToPatron: "Note to the patron",
